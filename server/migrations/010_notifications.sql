@@ -1,0 +1,21 @@
+CREATE TABLE notifications (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users,
+  type text NOT NULL CHECK (type IN ('new_lecture', 'chat_reply')),
+  -- A lecture id for new_lecture, a thread id for chat_reply.
+  target_id uuid NOT NULL,
+  course_id uuid NOT NULL,
+  reply_count integer NOT NULL DEFAULT 0,
+  read boolean NOT NULL DEFAULT false,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX ON notifications (user_id, created_at, id);
+CREATE UNIQUE INDEX ON notifications (target_id, user_id) WHERE type = 'new_lecture';
+CREATE UNIQUE INDEX ON notifications (target_id) WHERE type = 'chat_reply' AND NOT read;
+
+-- A user without a row has every alert enabled.
+CREATE TABLE notification_preferences (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  muted_types text[] NOT NULL DEFAULT '{}',
+  muted_course_ids uuid[] NOT NULL DEFAULT '{}'
+);
