@@ -1,0 +1,25 @@
+import path from 'node:path';
+import { Logger as WorkerLogger, runMigrations } from 'graphile-worker';
+import { runner } from 'node-pg-migrate';
+import { connectToDatabase } from './connect.ts';
+
+const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
+
+/** Applies pending migrations. Processes that start together wait on an advisory lock. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const client = await connectToDatabase(databaseUrl);
+  try {
+    await runner({
+      dbClient: client,
+      dir: MIGRATIONS_DIRECTORY,
+      direction: 'up',
+      migrationsTable: 'migrations',
+      advisoryLockMode: 'wait',
+      singleTransaction: true,
+      log: () => {},
+    });
+  } finally {
+    await client.end();
+  }
+  await runMigrations({ connectionString: databaseUrl, logger: new WorkerLogger(() => () => {}) });
+}

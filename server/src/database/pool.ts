@@ -1,0 +1,22 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from '../config.ts';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(config: Config, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: config.DATABASE_URL,
+    max: config.DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling a query costs more than any of these short queries saves.
+    options: '-c timezone=UTC -c jit=off',
+  });
+  const logConnectionError = (error: Error): void => {
+    logger.warn({ reason: error.message }, 'PostgreSQL connection lost');
+  };
+  pool.on('error', logConnectionError);
+  // A checked-out client without an error listener crashes the process when its socket closes.
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}

@@ -1,0 +1,8 @@
+/** Every socket of a user, on all devices. */
+export function getUserRoom(userId: string): string {
+  return `user:${userId}`;
+}
+
+export function getSessionRoom(sessionId: string): string {
+  return `session:${sessionId}`;
+}
