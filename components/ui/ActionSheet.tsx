@@ -1,0 +1,59 @@
+import { type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+import { BottomSheet } from './BottomSheet';
+import { Icon, type IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { ListRow } from './ListRow';
+
+export interface SheetAction {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  isDestructive?: boolean;
+  isSelected?: boolean;
+}
+
+interface ActionSheetProps {
+  isVisible: boolean;
+  onClose(): void;
+  title?: string;
+  actions: SheetAction[];
+}
+
+/** A menu or a single choice. The action runs after the sheet has closed, so it can open another. */
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
+  const chosenAction = useRef<SheetAction | null>(null);
+
+  function runChosenAction(): void {
+    chosenAction.current?.onPress();
+    chosenAction.current = null;
+  }
+
+  return (
+    <BottomSheet {...sheetProps} onClosed={runChosenAction}>
+      <View>
+        {actions.map((action) => (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            titleColor={action.isDestructive ? 'danger' : 'text'}
+            leading={
+              action.icon && (
+                <IconCircle
+                  icon={action.icon}
+                  tone={action.isDestructive ? 'danger' : 'accent'}
+                  size={36}
+                />
+              )
+            }
+            trailing={action.isSelected && <Icon name="checkmark-circle" color="accent" />}
+            onPress={() => {
+              chosenAction.current = action;
+              sheetProps.onClose();
+            }}
+          />
+        ))}
+      </View>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { createMetroConfig } = require('../../metro.shared');
+
+const config = createMetroConfig(__dirname);
+config.watchFolders.push(path.resolve(__dirname, '../..'));
+// expo-sqlite runs on WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

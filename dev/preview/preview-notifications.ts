@@ -1,0 +1,3 @@
+import type { SystemNotifications } from '@/lib/device/notifications';
+
+export const previewNotifications: SystemNotifications = {};

@@ -1,0 +1,3 @@
+import type { UploadFiles } from '@/lib/device/upload-files';
+
+export const previewUploadFiles: UploadFiles = {};

@@ -1,0 +1,13 @@
+/* On a phone, text aligned `left` sits at the start of the layout, whatever its own direction. */
+html .text-left {
+  text-align: -webkit-match-parent;
+}
+
+html button {
+  text-align: start;
+}
+
+html input,
+html textarea {
+  outline: none;
+}

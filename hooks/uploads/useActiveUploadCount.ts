@@ -1,0 +1,3 @@
+export function useActiveUploadCount(): number {
+  return 0;
+}

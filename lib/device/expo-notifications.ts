@@ -1,0 +1,3 @@
+import type { SystemNotifications } from './notifications';
+
+export const expoNotifications: SystemNotifications = {};

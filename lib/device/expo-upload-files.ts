@@ -1,0 +1,3 @@
+import type { UploadFiles } from './upload-files';
+
+export const expoUploadFiles: UploadFiles = {};
