@@ -14,6 +14,7 @@ CREATE TABLE users (
   deleted_at timestamptz(3),
   CHECK ((role = 'teacher') = (teacher_status = 'approved'))
 );
+CREATE INDEX ON users (deleted_at) WHERE deleted_at IS NOT NULL;
 
 CREATE TABLE devices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -32,9 +33,12 @@ CREATE TABLE sessions (
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 
+-- The latest code sent to each phone number.
 CREATE TABLE sign_in_codes (
   phone_hash text PRIMARY KEY,
   code_hash text NOT NULL,
+  -- The client address that requested the code, which a successful verification refunds.
+  address_hash text NOT NULL,
   try_count integer NOT NULL DEFAULT 0,
-  expires_at timestamptz(3) NOT NULL
+  sent_at timestamptz(3) NOT NULL DEFAULT now()
 );

@@ -1,4 +1,5 @@
 import type { Feature } from '../feature.ts';
 import { profileRoutes } from './profile-routes.ts';
+import { signInRoutes } from './sign-in-routes.ts';
 
-export const accountsFeature: Feature = { routes: profileRoutes };
+export const accountsFeature: Feature = { routes: [...signInRoutes, ...profileRoutes] };

@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/route.ts';
-import { selectUserById } from './queries.ts';
-import { userSchema } from './schemas.ts';
+import { selectUserById, updateUser } from './queries.ts';
+import { profileChangesSchema, userSchema } from './schemas.ts';
 
 export const profileRoutes = [
   defineRoute({
@@ -11,5 +11,15 @@ export const profileRoutes = [
     auth: 'user',
     reply: userSchema,
     handler: ({ context, session }) => selectUserById(context.pool, session.userId),
+  }),
+  defineRoute({
+    operationId: 'updateMe',
+    summary: 'Change the name, language or theme, or request the teacher role',
+    method: 'patch',
+    path: '/me',
+    auth: 'user',
+    body: profileChangesSchema,
+    reply: userSchema,
+    handler: ({ context, session, body }) => updateUser(context.pool, session.userId, body),
   }),
 ];

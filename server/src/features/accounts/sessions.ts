@@ -43,6 +43,10 @@ export async function createSession(
   return { token, endedSessionId: endedSession?.id };
 }
 
+export async function deleteSession(database: Database, id: string): Promise<void> {
+  await executeStatement(database, 'DELETE FROM sessions WHERE id = $1', [id]);
+}
+
 const SELECT_SESSION_SQL = `
   SELECT session.id, device.user_id AS "userId", device.install_id AS "installId", users.role,
     device.last_seen_at < now() - interval '5 minutes' AS "isLastSeenStale"
