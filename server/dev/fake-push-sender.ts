@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
-import type { NotificationType, PushSender } from '../src/features/notifications/push-sender.ts';
+import type { PushSender } from '../src/features/notifications/push-sender.ts';
+import type { NotificationType } from '../src/features/notifications/schemas.ts';
 
 /** Logs each push instead of delivering it. */
 export class FakePushSender implements PushSender {

@@ -6,10 +6,15 @@ CREATE TABLE notifications (
   target_id uuid NOT NULL,
   course_id uuid NOT NULL,
   reply_count integer NOT NULL DEFAULT 0,
+  -- The start of the latest reply. NULL for a lecture, and for a reply that is only an image.
+  reply_preview text,
   read boolean NOT NULL DEFAULT false,
+  -- For chat_reply, the time of the latest reply.
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON notifications (user_id, created_at, id);
+CREATE INDEX ON notifications (user_id) WHERE NOT read;
+CREATE INDEX ON notifications (target_id);
 CREATE UNIQUE INDEX ON notifications (target_id, user_id) WHERE type = 'new_lecture';
 CREATE UNIQUE INDEX ON notifications (target_id) WHERE type = 'chat_reply' AND NOT read;
 

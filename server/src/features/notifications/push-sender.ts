@@ -1,6 +1,9 @@
-export type NotificationType = 'new_lecture' | 'chat_reply';
+import type { NotificationType } from './schemas.ts';
 
-/** Delivers a remote push to the devices of `userId`. A rejected call is retried. */
+/**
+ * Delivers a remote push to the devices of `userId`. A call that rejects or times out is retried.
+ * docs/notifications.md lists what an implementation must do.
+ */
 export interface PushSender {
   send(userId: string, type: NotificationType, targetId: string): Promise<void>;
 }
