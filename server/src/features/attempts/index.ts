@@ -1,3 +1,5 @@
 import type { Feature } from '../feature.ts';
+import { historyRoutes } from './history-routes.ts';
+import { attemptRoutes } from './routes.ts';
 
-export const attemptsFeature: Feature = { routes: [] };
+export const attemptsFeature: Feature = { routes: [...attemptRoutes, ...historyRoutes] };

@@ -1,0 +1,211 @@
+import type { PoolClient } from 'pg';
+import {
+  type Database,
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+} from '../../database/query.ts';
+import { buildAccessSql, type CourseAccess } from '../access/course-access.ts';
+import type { Session } from '../accounts/sessions.ts';
+import { ATTEMPT_SUMMARY_COLUMNS_SQL, type AttemptSummaryRow } from './history-queries.ts';
+import type { GradedQuestion } from './schemas.ts';
+import type { AttemptTiming } from './timing.ts';
+
+export type Score = [score: number, maxScore: number];
+export type Question = Omit<GradedQuestion, 'chosenIndex'>;
+
+export interface QuizAccess {
+  courseId: string;
+  published: boolean;
+  isDeleted: boolean;
+  isCoursePublished: boolean;
+  access: CourseAccess;
+}
+
+/** Reads the rows aliased `quiz` and `course`; $2 is the user id and $3 the install id. */
+const QUIZ_ACCESS_COLUMNS_SQL = `quiz.course_id AS "courseId", quiz.published,
+  quiz.deleted_at IS NOT NULL AS "isDeleted", course.published AS "isCoursePublished",
+  ${buildAccessSql('$2', '$3')} AS access`;
+
+/** A subquery for the best Score among the submitted attempts, aliased `other`, that match. */
+function buildBestScoreSql(conditionSql: string): string {
+  return `(SELECT ARRAY[other.score, other.max_score] FROM attempts other
+    WHERE other.attempt_number IS NOT NULL AND ${conditionSql}
+    ORDER BY other.score::float8 / other.max_score DESC LIMIT 1)`;
+}
+
+export interface QuizRow extends QuizAccess {
+  id: string;
+  title: string;
+  courseTitle: string;
+  revisionId: string;
+  timeLimitSec: number | null;
+  questionCount: number;
+  maxScore: number;
+  bestScore: Score | null;
+}
+
+export function selectQuiz(
+  database: Database,
+  session: Session,
+  quizId: string,
+): Promise<QuizRow | undefined> {
+  return queryOptionalRow(
+    database,
+    `SELECT quiz.id, quiz.title, course.title AS "courseTitle", quiz.revision_id AS "revisionId",
+       quiz.time_limit_sec AS "timeLimitSec", revision.question_count AS "questionCount",
+       revision.max_score AS "maxScore", ${QUIZ_ACCESS_COLUMNS_SQL},
+       ${buildBestScoreSql('other.user_id = $2 AND other.quiz_id = $1')} AS "bestScore"
+     FROM quizzes quiz
+     JOIN courses course ON course.id = quiz.course_id
+     JOIN quiz_revisions revision ON revision.id = quiz.revision_id
+     WHERE quiz.id = $1`,
+    [quizId, session.userId, session.installId],
+  );
+}
+
+export function selectQuestions(database: Database, revisionId: string): Promise<Question[]> {
+  return queryRows(
+    database,
+    `SELECT id, text, image_key AS "imageKey", to_json(options) AS options, marks,
+       correct_index AS "correctIndex", explanation
+     FROM questions WHERE revision_id = $1 ORDER BY position`,
+    [revisionId],
+  );
+}
+
+export function insertOpenAttempt(
+  database: Database,
+  userId: string,
+  quiz: QuizRow,
+): Promise<{ attemptId: string; serverTime: string; deadlineAt: string | null }> {
+  return queryRow(
+    database,
+    `INSERT INTO attempts (user_id, course_id, quiz_id, revision_id, time_limit_sec)
+     VALUES ($1, $2, $3, $4, $5)
+     RETURNING id AS "attemptId", started_at AS "serverTime",
+       started_at + time_limit_sec * interval '1 second' AS "deadlineAt"`,
+    [userId, quiz.courseId, quiz.id, quiz.revisionId, quiz.timeLimitSec],
+  );
+}
+
+/** What a submission is graded against: the started attempt, or else the quiz as it stands. */
+export interface SubmissionTarget extends QuizAccess, AttemptTiming {
+  attemptId: string | null;
+  revisionId: string;
+}
+
+/**
+ * Locks the quiz row against a correction of the answer key, and the user's row so that their
+ * submissions get consecutive attempt numbers. The statement's snapshot predates any wait for those
+ * locks, so it reads only the columns of the attempt that never change.
+ */
+export function lockSubmissionTarget(
+  client: PoolClient,
+  session: Session,
+  quizId: string,
+  attemptId: string | undefined,
+): Promise<SubmissionTarget | undefined> {
+  return queryOptionalRow(
+    client,
+    `SELECT attempt.id AS "attemptId", ${QUIZ_ACCESS_COLUMNS_SQL},
+       coalesce(attempt.revision_id, quiz.revision_id) AS "revisionId",
+       CASE WHEN attempt.id IS NULL THEN quiz.time_limit_sec ELSE attempt.time_limit_sec END
+         AS "timeLimitSec",
+       extract(epoch FROM now() - attempt.started_at) AS "ageSec"
+     FROM quizzes quiz
+     JOIN courses course ON course.id = quiz.course_id
+     JOIN users ON users.id = $2
+     LEFT JOIN attempts attempt ON attempt.id = $4 AND attempt.user_id = $2 AND attempt.quiz_id = $1
+     WHERE quiz.id = $1
+     FOR SHARE OF quiz FOR NO KEY UPDATE OF users`,
+    [quizId, session.userId, session.installId, attemptId],
+  );
+}
+
+interface GradedSubmission {
+  id: string;
+  userId: string;
+  courseId: string;
+  quizId: string;
+  revisionId: string;
+  timeLimitSec: number | null;
+  answers: (number | null)[];
+  score: number;
+  maxScore: number;
+  elapsedSec: number | null;
+  isLate: boolean;
+}
+
+/** Completes the open attempt, or inserts one. An attempt that is already submitted is unchanged. */
+export async function upsertSubmission(
+  client: PoolClient,
+  submission: GradedSubmission,
+): Promise<void> {
+  await executeStatement(
+    client,
+    `INSERT INTO attempts (id, user_id, course_id, quiz_id, revision_id, time_limit_sec, answers,
+       score, max_score, elapsed_sec, is_late, submitted_at, attempt_number)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, clock_timestamp(),
+       (SELECT coalesce(max(attempt_number), 0) + 1 FROM attempts WHERE user_id = $2 AND quiz_id = $4))
+     ON CONFLICT (id) DO UPDATE
+     SET answers = $7, score = $8, max_score = $9, elapsed_sec = $10, is_late = $11,
+       submitted_at = excluded.submitted_at, attempt_number = excluded.attempt_number
+     WHERE attempts.submitted_at IS NULL`,
+    [
+      submission.id,
+      submission.userId,
+      submission.courseId,
+      submission.quizId,
+      submission.revisionId,
+      submission.timeLimitSec,
+      submission.answers,
+      submission.score,
+      submission.maxScore,
+      submission.elapsedSec,
+      submission.isLate,
+    ],
+  );
+}
+
+export interface AttemptRow extends AttemptSummaryRow {
+  revisionId: string;
+  studentId: string;
+  studentName: string | null;
+  answers: (number | null)[];
+  elapsedSec: number | null;
+  originalScore: number | null;
+  isQuizAvailable: boolean;
+  previousScore: Score | null;
+  bestOtherScore: Score | null;
+}
+
+const SAME_STUDENT_AND_QUIZ_SQL =
+  'other.user_id = attempt.user_id AND other.quiz_id = attempt.quiz_id';
+
+/** A submitted attempt, if `readerId` is its student or the teacher of its course. */
+export function selectSubmittedAttempt(
+  database: Database,
+  attemptId: string,
+  readerId: string,
+): Promise<AttemptRow | undefined> {
+  return queryOptionalRow(
+    database,
+    `SELECT ${ATTEMPT_SUMMARY_COLUMNS_SQL}, attempt.revision_id AS "revisionId", attempt.answers,
+       student.id AS "studentId", student.display_name AS "studentName",
+       attempt.elapsed_sec AS "elapsedSec", attempt.original_score AS "originalScore",
+       quiz.published AND quiz.deleted_at IS NULL AS "isQuizAvailable",
+       (SELECT ARRAY[other.score, other.max_score] FROM attempts other
+        WHERE ${SAME_STUDENT_AND_QUIZ_SQL} AND other.attempt_number = attempt.attempt_number - 1)
+         AS "previousScore",
+       ${buildBestScoreSql(`${SAME_STUDENT_AND_QUIZ_SQL} AND other.id <> $1`)} AS "bestOtherScore"
+     FROM attempts attempt
+     JOIN quizzes quiz ON quiz.id = attempt.quiz_id
+     JOIN courses course ON course.id = attempt.course_id
+     JOIN users student ON student.id = attempt.user_id AND student.deleted_at IS NULL
+     WHERE attempt.id = $1 AND attempt.submitted_at IS NOT NULL
+       AND $2 IN (attempt.user_id, course.teacher_id)`,
+    [attemptId, readerId],
+  );
+}
