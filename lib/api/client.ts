@@ -66,7 +66,9 @@ async function sendRequest(
   if (token !== sessionStore.getState().token) {
     throw new ApiError(0, 'network_error', `The session changed during ${method} ${template}`);
   }
-  if (response.status < 300) return response.data;
+  // A carrier's captive portal can answer any request with a page and a 200.
+  const isHtml = typeof response.data === 'string' && /^\s*</.test(response.data);
+  if (response.status < 300 && !isHtml) return response.data;
   const error = createResponseError(response);
   if (error.code === 'unauthenticated' && token) await endSession();
   throw error;

@@ -53,6 +53,6 @@ export async function refundRateLimit(
   const limiter = createLimiter(context, limit);
   const hashedKey = signText(context.config, limit.name, key);
   const { consumedPoints } = await limiter.reward(hashedKey);
-  // A refund after the window expired would otherwise open a new window with a negative count.
-  if (consumedPoints < 0) await limiter.delete(hashedKey);
+  // With no use left in it, the window ends, so the next use starts a full one.
+  if (consumedPoints <= 0) await limiter.delete(hashedKey);
 }
