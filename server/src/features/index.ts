@@ -6,6 +6,7 @@ import { attemptsFeature } from './attempts/index.ts';
 import { chatFeature } from './chat/index.ts';
 import { codesFeature } from './codes/index.ts';
 import { coursesFeature } from './courses/index.ts';
+import { dashboardFeature } from './dashboard/index.ts';
 import { healthFeature } from './health/index.ts';
 import { imagesFeature } from './images/index.ts';
 import { lecturesFeature } from './lectures/index.ts';
@@ -22,6 +23,7 @@ export const features: Feature[] = [
   chatFeature,
   codesFeature,
   coursesFeature,
+  dashboardFeature,
   healthFeature,
   imagesFeature,
   lecturesFeature,

@@ -4,6 +4,7 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit, refundRateLimit } from '../../http/rate-limit.ts';
 import { assertAccess, loadCourseAccess } from '../access/course-access.ts';
+import { lockActiveUser } from '../accounts/queries.ts';
 import type { Session } from '../accounts/sessions.ts';
 import { normalizeCode } from './code-text.ts';
 import {
@@ -62,6 +63,7 @@ export async function redeemCode(
   // Counted first and refunded on success, so parallel guesses cannot exceed the limit.
   await consumeRateLimit(context, FAILED_REDEMPTION_LIMIT, session.userId);
   const course = await runInTransaction(context.pool, async (client) => {
+    await lockActiveUser(client, session.userId);
     const code = await lockCodeByText(client, normalizeCode(typedCode));
     if (!code) throw new ApiError(404, 'code_unknown', 'code matches no subscription code');
     await applyCode(client, session, code);
@@ -78,6 +80,7 @@ export function bindCourseDevice(
   courseId: string,
 ): Promise<Redemption> {
   return runInTransaction(pool, async (client) => {
+    await lockActiveUser(client, session.userId);
     const codeIds = await lockActiveCodeIds(client, session.userId, courseId);
     const { access } = await loadCourseAccess(client, session, courseId);
     if (access === 'device_not_bound') await bindDevice(client, session, codeIds);

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature.ts';
+import { lectureRoutes } from './routes.ts';
 
-export const lecturesFeature: Feature = { routes: [] };
+export const lecturesFeature: Feature = { routes: lectureRoutes };

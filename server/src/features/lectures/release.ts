@@ -1,6 +1,7 @@
 import type { PoolClient } from 'pg';
-import { executeStatement, queryRows } from '../../database/query.ts';
+import { queryRows } from '../../database/query.ts';
 import { enqueueJob } from '../../jobs/enqueue.ts';
+import { lockCourse } from './queries.ts';
 
 /**
  * Releases the course's ready lectures if the course is published. Call it in the transaction that
@@ -8,7 +9,7 @@ import { enqueueJob } from '../../jobs/enqueue.ts';
  */
 export async function releaseLectures(client: PoolClient, courseId: string): Promise<void> {
   // Without the lock, a concurrent publish and ready could each miss the other's change.
-  await executeStatement(client, 'SELECT FROM courses WHERE id = $1 FOR NO KEY UPDATE', [courseId]);
+  await lockCourse(client, courseId);
   const lectures = await queryRows<{ id: string }>(
     client,
     `UPDATE lectures SET published_at = now()
