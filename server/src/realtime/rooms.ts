@@ -6,3 +6,8 @@ export function getUserRoom(userId: string): string {
 export function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }
+
+/** The sockets that have the thread on screen. */
+export function getThreadRoom(threadId: string): string {
+  return `thread:${threadId}`;
+}

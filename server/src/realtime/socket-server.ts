@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { type DefaultEventsMap, Server } from 'socket.io';
 import { authenticateToken, type Session } from '../features/accounts/sessions.ts';
 import { convertToApiError } from '../http/errors.ts';
+import { createAdapterPool } from './adapter-pool.ts';
 import { getSessionRoom, getUserRoom } from './rooms.ts';
 
 export type SocketServer = Server<
@@ -24,7 +25,7 @@ export function createSocketServer(pool: Pool, logger: Logger): SocketServer {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_PACKET_BYTES,
-    adapter: createAdapter(pool, {
+    adapter: createAdapter(createAdapterPool(pool), {
       payloadThreshold: NOTIFY_PAYLOAD_THRESHOLD_BYTES,
       errorHandler: (error) => logger.warn({ reason: error.message }, 'Socket.IO adapter failed'),
     }),
