@@ -1,1 +1,3 @@
 export async function runUploadQueue(): Promise<void> {}
+
+export async function deleteUploadFiles(_userId: string): Promise<void> {}

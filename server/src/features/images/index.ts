@@ -1,4 +1,8 @@
 import type { Feature } from '../feature.ts';
+import { deleteImagesJob, deleteUnreferencedImagesJob } from './deletion.ts';
 import { imageRoutes } from './routes.ts';
 
-export const imagesFeature: Feature = { routes: imageRoutes };
+export const imagesFeature: Feature = {
+  routes: imageRoutes,
+  jobs: [deleteImagesJob, deleteUnreferencedImagesJob],
+};
