@@ -1,3 +1,4 @@
 import type { Feature } from '../feature.ts';
+import { reelRoutes } from './routes.ts';
 
-export const reelsFeature: Feature = { routes: [] };
+export const reelsFeature: Feature = { routes: reelRoutes };

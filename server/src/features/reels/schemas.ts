@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.ts';
+
+export const reelInputSchema = z.object({ caption: createTextSchema(0, 200).default('') });
+
+export const reelSchema = z
+  .object({
+    id: idSchema,
+    caption: z.string(),
+    teacher: z.object({ id: idSchema, displayName: z.string().nullable() }),
+    status: z.enum(['uploading', 'processing', 'ready', 'failed']),
+    failureReason: z.string().nullable(),
+    durationSec: z.int().nullable(),
+    /** The URLs answer once the reel is ready. */
+    url: z.string(),
+    posterUrl: z.string(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Reel' });
+export type Reel = z.output<typeof reelSchema>;
