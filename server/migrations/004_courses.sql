@@ -7,11 +7,12 @@ CREATE TABLE courses (
   cover_key uuid REFERENCES images,
   published boolean NOT NULL DEFAULT false,
   search_text text GENERATED ALWAYS AS (normalize_search_text(title || ' ' || subject)) STORED,
+  -- Spelling variants of one subject share this value, and so share one filter.
+  normalized_subject text GENERATED ALWAYS AS (normalize_search_text(subject)) STORED,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON courses (teacher_id);
 CREATE INDEX ON courses (created_at, id) WHERE published;
-CREATE INDEX ON courses USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE lectures (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -30,6 +31,7 @@ CREATE TABLE lectures (
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (course_id, position) DEFERRABLE
 );
+CREATE INDEX ON lectures (course_id, is_free) WHERE status = 'ready';
 
 CREATE TABLE lecture_progress (
   user_id uuid NOT NULL REFERENCES users,
@@ -37,7 +39,17 @@ CREATE TABLE lecture_progress (
   position_sec integer NOT NULL,
   watched_seconds int4multirange NOT NULL DEFAULT '{}',
   completed boolean NOT NULL DEFAULT false,
+  -- When the user was at position_sec, which precedes the request for progress made offline.
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (user_id, lecture_id)
 );
 CREATE INDEX ON lecture_progress (lecture_id);
+
+-- True when the distinct seconds played cover 90 % of the lecture.
+CREATE FUNCTION is_lecture_watched(watched_seconds int4multirange, duration_sec integer)
+RETURNS boolean
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN (
+  SELECT 10 * coalesce(sum(upper(span) - lower(span)), 0) >= 9 * duration_sec
+  FROM unnest(watched_seconds) span
+);

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature.ts';
+import { watchingRoutes } from './routes.ts';
 
-export const watchingFeature: Feature = { routes: [] };
+export const watchingFeature: Feature = { routes: watchingRoutes };

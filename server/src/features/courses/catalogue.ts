@@ -1,0 +1,102 @@
+import { type Database, queryOptionalRow, queryRows } from '../../database/query.ts';
+import { createNotFoundError } from '../../http/errors.ts';
+import { createPage, decodeTimeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
+import { calculatePercentage } from '../../lib/percentage.ts';
+import { buildAccessSql } from '../access/course-access.ts';
+import type { Session } from '../accounts/sessions.ts';
+import { COURSE_SUMMARY_COLUMNS, TEACHER_JOIN, TEACHER_JSON } from './columns.ts';
+import type {
+  CatalogueQuery,
+  CourseSummary,
+  CourseTeacher,
+  EnrolledCourse,
+  TeacherProfile,
+} from './schemas.ts';
+
+const MAX_SUBJECT_COUNT = 30;
+const DEFINITE_ARTICLE = /^ال(?=.{3})/;
+
+/** Words match as substrings, so dropping the article finds a word with or without it. */
+function splitSearchWords(search = ''): string[] {
+  return (search.match(/\S+/g) ?? []).map((word) => word.replace(DEFINITE_ARTICLE, ''));
+}
+
+export async function listCourses(
+  database: Database,
+  { search, subject, cursor, limit }: CatalogueQuery,
+): Promise<Page<CourseSummary>> {
+  const courses = await queryRows<CourseSummary>(
+    database,
+    `SELECT ${COURSE_SUMMARY_COLUMNS}
+     FROM courses course ${TEACHER_JOIN}
+     WHERE course.published AND (course.created_at, course.id) < ($1, $2)
+       AND ($3 = '' OR course.normalized_subject = (SELECT normalize_search_text($3)))
+       AND concat_ws(' ', course.search_text, teacher.search_text)
+         LIKE ALL (ARRAY(SELECT build_search_pattern(word) FROM unnest($4::text[]) word))
+     ORDER BY course.created_at DESC, course.id DESC LIMIT $5`,
+    [...decodeTimeCursor(cursor), subject ?? '', splitSearchWords(search), limit + 1],
+  );
+  return createPage(courses, limit, (course) => [course.createdAt, course.id]);
+}
+
+/** The subjects with the most published courses, each in its most common spelling. */
+export async function listSubjects(database: Database): Promise<string[]> {
+  const rows = await queryRows<{ subject: string }>(
+    database,
+    `SELECT mode() WITHIN GROUP (ORDER BY subject) AS subject
+     FROM courses WHERE published
+     GROUP BY normalized_subject ORDER BY count(*) DESC, normalized_subject LIMIT $1`,
+    [MAX_SUBJECT_COUNT],
+  );
+  return rows.map((row) => row.subject);
+}
+
+export async function listEnrolledCourses(
+  database: Database,
+  session: Session,
+  { cursor, limit }: PageQuery,
+): Promise<Page<EnrolledCourse>> {
+  const rows = await queryRows<Omit<EnrolledCourse, 'completionPercentage'>>(
+    database,
+    `SELECT ${COURSE_SUMMARY_COLUMNS}, enrollment.created_at AS "enrolledAt",
+       ${buildAccessSql('$1', '$2')} AS access,
+       (SELECT count(*) FROM lectures lecture
+        JOIN lecture_progress progress ON progress.lecture_id = lecture.id AND progress.user_id = $1
+        WHERE lecture.course_id = course.id AND lecture.status = 'ready' AND progress.completed
+       ) AS "completedLectureCount"
+     FROM (
+       SELECT course_id, min(created_at) AS created_at
+       FROM enrollments WHERE user_id = $1 GROUP BY course_id
+     ) enrollment
+     JOIN courses course ON course.id = enrollment.course_id ${TEACHER_JOIN}
+     WHERE (enrollment.created_at, course.id) < ($3, $4)
+     ORDER BY enrollment.created_at DESC, course.id DESC LIMIT $5`,
+    [session.userId, session.installId, ...decodeTimeCursor(cursor), limit + 1],
+  );
+  const courses = rows.map((row) => ({
+    ...row,
+    completionPercentage: calculatePercentage(row.completedLectureCount, row.lectureCount),
+  }));
+  return createPage(courses, limit, (course) => [course.enrolledAt, course.id]);
+}
+
+export async function loadTeacherProfile(
+  database: Database,
+  teacherId: string,
+): Promise<TeacherProfile> {
+  const row = await queryOptionalRow<{ teacher: CourseTeacher }>(
+    database,
+    `SELECT ${TEACHER_JSON} AS teacher FROM users teacher
+     WHERE teacher.id = $1 AND teacher.role = 'teacher' AND teacher.deleted_at IS NULL`,
+    [teacherId],
+  );
+  if (!row) throw createNotFoundError('Teacher', teacherId);
+  const courses = await queryRows<CourseSummary>(
+    database,
+    `SELECT ${COURSE_SUMMARY_COLUMNS} FROM courses course ${TEACHER_JOIN}
+     WHERE course.teacher_id = $1 AND course.published
+     ORDER BY course.created_at DESC, course.id DESC`,
+    [teacherId],
+  );
+  return { ...row.teacher, courses };
+}

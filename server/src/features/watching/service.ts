@@ -1,0 +1,37 @@
+import type { Database } from '../../database/query.ts';
+import { createNotFoundError } from '../../http/errors.ts';
+import { assertAccess, isCourseVisible } from '../access/course-access.ts';
+import type { Session } from '../accounts/sessions.ts';
+import { selectLectureAccess, upsertProgress } from './queries.ts';
+import type { LectureProgress, ProgressReport } from './schemas.ts';
+
+/** Rounds every position to a whole second within the lecture. */
+function clampReport(report: ProgressReport, durationSec: number): ProgressReport {
+  const clamp = (second: number): number => Math.min(Math.round(second), durationSec);
+  return {
+    ageSec: report.ageSec,
+    positionSec: clamp(report.positionSec),
+    watchedRanges: report.watchedRanges.map(([start, end]) => [clamp(start), clamp(end)]),
+  };
+}
+
+export async function saveProgress(
+  database: Database,
+  session: Session,
+  lectureId: string,
+  report: ProgressReport,
+): Promise<LectureProgress> {
+  const lecture = await selectLectureAccess(database, session, lectureId);
+  if (!lecture || !isCourseVisible(lecture)) throw createNotFoundError('Lecture', lectureId);
+  if (!lecture.isFree) assertAccess(lecture.access, lecture.courseId);
+
+  const { durationSec } = lecture;
+  const progress = await upsertProgress(
+    database,
+    session.userId,
+    { id: lectureId, durationSec },
+    clampReport(report, durationSec),
+  );
+  if (!progress) throw createNotFoundError('Lecture', lectureId);
+  return progress;
+}
