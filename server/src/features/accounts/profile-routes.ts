@@ -1,4 +1,5 @@
 import { defineRoute } from '../../http/route.ts';
+import { deleteAccount } from './deletion.ts';
 import { selectUserById, updateUser } from './queries.ts';
 import { profileChangesSchema, userSchema } from './schemas.ts';
 
@@ -21,5 +22,14 @@ export const profileRoutes = [
     body: profileChangesSchema,
     reply: userSchema,
     handler: ({ context, session, body }) => updateUser(context.pool, session.userId, body),
+  }),
+  defineRoute({
+    operationId: 'deleteMe',
+    summary: 'Delete the account and erase its personal data',
+    method: 'delete',
+    path: '/me',
+    auth: 'user',
+    errorCodes: ['courses_still_published'],
+    handler: ({ context, session }) => deleteAccount(context, session.userId),
   }),
 ];

@@ -34,12 +34,11 @@ export async function lockActiveUser(client: PoolClient, userId: string): Promis
   requireActiveUser(row, userId);
 }
 
-/** Sets `deleted_at` and returns the user as it was. Waits for holders of `lockActiveUser`. */
-export async function markUserDeleted(client: PoolClient, userId: string): Promise<User> {
+/** Waits for `lockActiveUser` and for every open transaction that added a reference to the user. */
+export async function lockUserForDeletion(client: PoolClient, userId: string): Promise<User> {
   const user = await queryOptionalRow<User>(
     client,
-    `UPDATE users SET deleted_at = now() WHERE id = $1 AND deleted_at IS NULL
-     RETURNING ${USER_COLUMNS}`,
+    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 AND deleted_at IS NULL FOR UPDATE`,
     [userId],
   );
   return requireActiveUser(user, userId);

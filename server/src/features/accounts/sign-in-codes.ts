@@ -68,6 +68,10 @@ export async function consumeSignInCode(
   return rowCount === 1;
 }
 
+export async function deleteSignInCode(database: Database, phoneHash: string): Promise<void> {
+  await executeStatement(database, 'DELETE FROM sign_in_codes WHERE phone_hash = $1', [phoneHash]);
+}
+
 export async function deleteExpiredSignInCodes(database: Database): Promise<void> {
   await executeStatement(
     database,
