@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useErrorToast } from '@/hooks/app/useErrorToast';
 import { api } from '@/lib/api/client';
-import { invalidateQueryGroups } from '@/lib/api/query-client';
 import { getErrorCode } from '@/lib/api/errors';
+import { invalidateQueryGroups } from '@/lib/api/query-client';
+import { showThread } from '@/lib/chat/threads';
+import { getDeniedAccess } from '@/lib/courses/access';
 import { openRedeem } from '@/lib/navigation';
 
 interface ThreadTarget {
@@ -12,13 +13,6 @@ interface ThreadTarget {
   studentId?: string;
 }
 
-const ACCESS_ERROR_CODES = [
-  'unauthenticated',
-  'not_enrolled',
-  'device_not_bound',
-  'access_revoked',
-];
-
 /** Opens the thread of a course. A guest or a student without access is led to Redeem Code. */
 export function useOpenThread(): { openThread(target: ThreadTarget): void; isOpening: boolean } {
   const showError = useErrorToast();
@@ -26,10 +20,11 @@ export function useOpenThread(): { openThread(target: ThreadTarget): void; isOpe
     mutationFn: (target: ThreadTarget) => api.post('/threads', { body: target }),
     onSuccess: (thread) => {
       void invalidateQueryGroups('threads');
-      router.push(`/threads/${thread.id}`);
+      showThread(thread);
     },
     onError: (error, { courseId }) => {
-      if (ACCESS_ERROR_CODES.includes(getErrorCode(error) ?? '')) openRedeem({ courseId });
+      const isGuest = getErrorCode(error) === 'unauthenticated';
+      if (isGuest || getDeniedAccess(error)) openRedeem({ courseId });
       else showError(error);
     },
   });
