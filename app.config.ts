@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import englishTexts from './locales/native/en.json';
 import { version } from './package.json';
 
 const BUNDLE_IDENTIFIER = 'app.mirqat';
@@ -15,7 +16,15 @@ const config: ExpoConfig = {
   locales: { ar: './locales/native/ar.json', en: './locales/native/en.json' },
   ios: {
     bundleIdentifier: BUNDLE_IDENTIFIER,
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Full-screen video can rotate only to these. The root Stack keeps every screen upright.
+      UISupportedInterfaceOrientations: [
+        'UIInterfaceOrientationPortrait',
+        'UIInterfaceOrientationLandscapeLeft',
+        'UIInterfaceOrientationLandscapeRight',
+      ],
+    },
   },
   android: {
     package: BUNDLE_IDENTIFIER,
@@ -30,6 +39,9 @@ const config: ExpoConfig = {
       'android.permission.READ_MEDIA_AUDIO',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.READ_MEDIA_VIDEO',
+      // Advertising permissions, which a Maven dependency can add at build time.
+      'com.google.android.gms.permission.AD_ID',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
@@ -40,7 +52,14 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     // The layout direction comes from app state, so the native base stays left-to-right.
     ['expo-localization', { supportsRTL: false }],
-    ['expo-image-picker', { microphonePermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: englishTexts.ios.NSCameraUsageDescription,
+        photosPermission: englishTexts.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#7C3AED' }],
     [
       'expo-splash-screen',

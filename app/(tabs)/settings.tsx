@@ -33,7 +33,7 @@ export default function SettingsScreen(): ReactNode {
         {user ? <ProfileCard user={user} /> : <GuestCard />}
         <AppearanceCard />
         <RowGroup>
-          {user && <NotificationSettingsRow />}
+          {user?.role === 'student' && <NotificationSettingsRow />}
           {user && <TeacherRequestRow status={user.teacherStatus} />}
           <ListRow
             title={t`Privacy`}

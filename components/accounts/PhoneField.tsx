@@ -51,6 +51,7 @@ export function PhoneField({ value, onChange, onSubmit, error }: PhoneFieldProps
           label={t`Phone number`}
           isLabelHidden
           isLtr
+          hasError={error !== undefined}
           value={value.text}
           onChangeText={(text) => onChange(updatePhoneInput(value.countryCode, text))}
           onSubmitEditing={onSubmit}

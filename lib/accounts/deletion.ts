@@ -4,6 +4,7 @@ import { api } from '../api/client';
 import { ApiError, isRefusal } from '../api/errors';
 import { endSession, sessionStore } from '../session/store';
 import { deleteUserRecords } from '../storage/collection';
+import { deleteUploadFiles } from '../uploads/queue';
 
 /** The id of the user whose deletion was requested and whose data is still on this phone. */
 const DELETING_USER_KEY = 'deletingUserId';
@@ -20,6 +21,8 @@ export function getPublishedCourses(error: unknown): PublishedCourse[] | undefin
 }
 
 async function eraseLocalData(userId: string): Promise<void> {
+  // The files go first, because the records name them.
+  await deleteUploadFiles(userId);
   await deleteUserRecords(userId);
   const storageKeys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(storageKeys.filter((key) => key.includes(userId)));

@@ -30,7 +30,7 @@ async function revokeToken(token: string): Promise<boolean> {
     headers: { Authorization: `Bearer ${token}` },
     timeout: SIGN_OUT_TIMEOUT_MS,
   });
-  return status === 204 || data?.code === 'unauthenticated';
+  return status < 300 || data?.code === 'unauthenticated';
 }
 
 /** Ends the server's side of each sign-out. Never rejects: a failure waits for the next call. */
