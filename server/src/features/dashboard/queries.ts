@@ -19,8 +19,10 @@ export function selectDashboardCourses(
   );
 }
 
+/** The average leaves out the teacher's own trial attempts. */
 export function selectDashboardTotals(
   database: Database,
+  teacherId: string,
   courseIds: string[],
 ): Promise<DashboardTotals> {
   // Summing by max_score first gives the mean percentage without one division for each attempt.
@@ -32,9 +34,9 @@ export function selectDashboardTotals(
        round(sum(100.0 * score_sum / max_score) / sum(attempt_count)) AS "averagePercentage"
      FROM (
        SELECT max_score, sum(score) AS score_sum, count(*) AS attempt_count
-       FROM attempts WHERE course_id = ANY ($1) AND submitted_at IS NOT NULL
+       FROM attempts WHERE course_id = ANY ($1) AND submitted_at IS NOT NULL AND user_id <> $2
        GROUP BY max_score
      ) score_sums`,
-    [courseIds],
+    [courseIds, teacherId],
   );
 }

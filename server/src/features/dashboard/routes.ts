@@ -13,7 +13,7 @@ export const dashboardRoutes = [
     handler: async ({ context: { pool }, session }) => {
       const courses = await selectDashboardCourses(pool, session.userId);
       const courseIds = courses.map((course) => course.id);
-      return { ...(await selectDashboardTotals(pool, courseIds)), courses };
+      return { ...(await selectDashboardTotals(pool, session.userId, courseIds)), courses };
     },
   }),
 ];
