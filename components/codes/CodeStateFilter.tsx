@@ -1,0 +1,33 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import type { Schemas } from '@/lib/api/types';
+import { CODE_STATES, type CodeState } from '@/lib/codes/descriptions';
+import { formatCount } from '@/lib/format/numbers';
+
+const FILTERS = [undefined, 'active', 'unused', 'revoked', 'expired'] as const;
+
+interface CodeStateFilterProps {
+  counts: Schemas['CodeCounts'] | undefined;
+  value: CodeState | undefined;
+  onChange(state: CodeState | undefined): void;
+}
+
+export function CodeStateFilter({ counts, value, onChange }: CodeStateFilterProps): ReactNode {
+  const { t, i18n } = useLingui();
+  return (
+    <ChipRow>
+      {FILTERS.map((state) => {
+        const label = state ? i18n.t(CODE_STATES[state].label) : t`All`;
+        return (
+          <Chip
+            key={label}
+            label={counts ? `${label} ${formatCount(counts[state ?? 'all'])}` : label}
+            isSelected={state === value}
+            onPress={() => onChange(state)}
+          />
+        );
+      })}
+    </ChipRow>
+  );
+}

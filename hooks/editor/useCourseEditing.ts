@@ -1,0 +1,48 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useErrorToast } from '@/hooks/app/useErrorToast';
+import { api } from '@/lib/api/client';
+import type { Schemas } from '@/lib/api/types';
+import { updateCachedCourse } from '@/lib/editor/course-cache';
+import type { CourseFormValues } from '@/lib/editor/course-form';
+import { uploadImage } from '@/lib/images';
+
+type Course = Schemas['Course'];
+
+function cacheCourse(savedCourse: Course): Promise<void> {
+  return updateCachedCourse(savedCourse.id, (course) => ({ ...course, ...savedCourse }));
+}
+
+/** Returns the new cover's key, null for no cover, or undefined to keep the stored one. */
+async function saveCover({
+  newCover,
+  coverUrl,
+}: CourseFormValues): Promise<string | null | undefined> {
+  if (newCover) return (await uploadImage(newCover, 'cover')).key;
+  return coverUrl ? undefined : null;
+}
+
+/** Updates the course `courseId`, or without one creates a course. */
+export function useSaveCourse(
+  courseId: string | undefined,
+): UseMutationResult<Course, Error, CourseFormValues> {
+  return useMutation({
+    mutationFn: async (values: CourseFormValues) => {
+      const { title, subject, description } = values;
+      const body = { title, subject, description, coverKey: await saveCover(values) };
+      return courseId
+        ? api.patch('/courses/{id}', { path: { id: courseId }, body })
+        : api.post('/courses', { body });
+    },
+    onSuccess: cacheCourse,
+  });
+}
+
+export function useSetPublished(courseId: string): UseMutationResult<Course, Error, boolean> {
+  const showError = useErrorToast();
+  return useMutation({
+    mutationFn: (published: boolean) =>
+      api.patch('/courses/{id}', { path: { id: courseId }, body: { published } }),
+    onSuccess: cacheCourse,
+    onError: (error) => showError(error),
+  });
+}

@@ -1,0 +1,9 @@
+import { router } from 'expo-router';
+
+/** Opens Lecture Upload: for a new lecture, or for the video or PDF note of an existing one. */
+export function openLectureUpload(
+  courseId: string,
+  params: { lectureId?: string; mode?: 'note' } = {},
+): void {
+  router.push({ pathname: '/teacher/courses/[id]/upload', params: { id: courseId, ...params } });
+}
