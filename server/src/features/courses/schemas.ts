@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import {
+  createNullableSchema,
   createTextSchema,
   idSchema,
   searchSchema,
@@ -8,6 +9,7 @@ import {
   titleSchema,
 } from '../../http/schemas.ts';
 import { courseAccessSchema } from '../access/course-access.ts';
+import { failureReasonSchema, uploadStatusSchema } from '../media/schemas.ts';
 
 export const createCourseBodySchema = z.object({
   title: titleSchema,
@@ -85,8 +87,8 @@ const courseLectureSchema = z
     title: z.string(),
     position: z.int().meta({ description: 'Contiguous from 1 among the lectures of this reply' }),
     isFree: z.boolean(),
-    status: z.enum(['uploading', 'processing', 'ready', 'failed']),
-    failureReason: z.string().nullable(),
+    status: uploadStatusSchema,
+    failureReason: createNullableSchema(failureReasonSchema),
     durationSec: z.int().nullable(),
     hasNote: z.boolean(),
     publishedAt: timestampSchema.nullable(),
