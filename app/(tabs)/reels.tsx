@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { ReelFeed } from '@/components/reels/ReelFeed';
+import { ReelsEmptyState } from '@/components/reels/ReelsEmptyState';
 
-export default function TabScreen(): ReactNode {
-  return <Screen isTab>{null}</Screen>;
+export default function ReelsScreen(): ReactNode {
+  return <ReelFeed emptyState={<ReelsEmptyState />} />;
 }

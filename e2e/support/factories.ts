@@ -66,7 +66,12 @@ export async function createCourse(teacher, { published = true, ...overrides } =
 export async function generateClip({ durationSec = 4, size = '320x180' } = {}) {
   const clipPath = path.join(tmpdir(), `mirqat-clip-${randomUUID()}.mp4`);
   await promisify(execFile)('ffmpeg', [
-    ...['-f', 'lavfi', '-i', `gradients=size=${size}:rate=10:duration=${durationSec}`],
+    ...[
+      '-f',
+      'lavfi',
+      '-i',
+      `gradients=c0=0x312E81:c1=0x7C3AED:size=${size}:rate=10:duration=${durationSec}`,
+    ],
     ...['-f', 'lavfi', '-i', `sine=duration=${durationSec}`],
     ...['-pix_fmt', 'yuv420p', '-preset', 'ultrafast', clipPath],
   ]);
@@ -147,4 +152,16 @@ export function createQuiz(teacher, course, overrides = {}) {
     ],
     ...overrides,
   });
+}
+
+/** Creates a reel with a real portrait video, and waits until it is ready. */
+export async function createReel(teacher, caption = 'قاعدة سريعة في ربط المتسعات') {
+  const reel = await teacher.api.post('/reels', { caption });
+  await uploadFile(teacher, 'reel', reel.id, await generateClip({ size: '180x320' }));
+  const getStatus = async () => {
+    const { items } = await teacher.api.get('/me/reels');
+    return items.find(({ id }) => id === reel.id).status;
+  };
+  await expect.poll(getStatus, { timeout: 120_000, intervals: [200] }).toBe('ready');
+  return reel;
 }

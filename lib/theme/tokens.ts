@@ -68,6 +68,13 @@ export const gradients = {
   amber: ['#B45309', '#F59E0B'],
 } as const satisfies Record<string, Gradient>;
 
+/** Darkens video behind white text. */
+export const videoShade = [
+  'rgba(0, 0, 0, 0)',
+  'rgba(0, 0, 0, 0.6)',
+  'rgba(0, 0, 0, 0.75)',
+] as const;
+
 export const fontFamilies = {
   regular: 'IBMPlexSansArabic_400Regular',
   semibold: 'IBMPlexSansArabic_600SemiBold',
