@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { BackgroundSync } from '@/components/root/BackgroundSync';
+import { TeacherGuard } from '@/components/root/TeacherGuard';
 import { ToastHost } from '@/components/root/ToastHost';
 import { useDirection } from '@/hooks/app/useDirection';
 import { useColors, useThemeName } from '@/hooks/app/useTheme';
@@ -22,8 +23,13 @@ export default function RootLayout(): ReactNode {
       <Stack
         screenOptions={{
           headerShown: false,
+          // The iOS manifest also allows landscape, for full-screen video only.
+          orientation: 'portrait_up',
           contentStyle: { backgroundColor: colors.backgroundStart },
         }}
+        screenLayout={({ route, children }) =>
+          route.name.startsWith('teacher/') ? <TeacherGuard>{children}</TeacherGuard> : children
+        }
       />
       <BackgroundSync />
       <NotificationHost />

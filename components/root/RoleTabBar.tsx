@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { UploadTabBadge } from '@/components/uploads/UploadTabBadge';
 import { useUser } from '@/hooks/app/useUser';
 import { useUnreadThreadCount } from '@/hooks/chat/useUnreadThreadCount';
 import { useActiveUploadCount } from '@/hooks/uploads/useActiveUploadCount';
@@ -18,6 +19,7 @@ export function RoleTabBar(props: BottomTabBarProps): ReactNode {
       icon: 'grid-outline',
       activeIcon: 'grid',
       badgeCount: activeUploadCount,
+      Badge: UploadTabBadge,
     },
     index: { label: isTeacher ? t`Courses` : t`Home`, icon: 'home-outline', activeIcon: 'home' },
     reels: { label: t`Reels`, icon: 'play-circle-outline', activeIcon: 'play-circle' },

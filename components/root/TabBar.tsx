@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CountBadge } from '@/components/ui/CountBadge';
@@ -11,6 +11,8 @@ export interface Tab {
   icon: IconName;
   activeIcon: IconName;
   badgeCount?: number;
+  /** Draws the badge in place of the plain count. */
+  Badge?: ComponentType<{ count: number; className: string }>;
 }
 
 export function TabBar({
@@ -34,7 +36,7 @@ export function TabBar({
         className="flex-row rounded-t-3xl border-t border-border bg-surfaceRaised px-2 pt-2"
         style={{ paddingBottom: Math.max(insets.bottom, 8) }}
       >
-        {tabs.map(({ routeName, label, icon, activeIcon, badgeCount = 0 }) => {
+        {tabs.map(({ routeName, label, icon, activeIcon, badgeCount = 0, Badge = CountBadge }) => {
           const isActive = routeName === activeRouteName;
           const color = isActive ? 'accent' : 'textMuted';
           return (
@@ -48,7 +50,7 @@ export function TabBar({
             >
               <View>
                 <Icon name={isActive ? activeIcon : icon} color={color} />
-                <CountBadge count={badgeCount} className="absolute -top-1.5 start-3.5" />
+                <Badge count={badgeCount} className="absolute -top-1.5 start-3.5" />
               </View>
               <AppText
                 variant="small"

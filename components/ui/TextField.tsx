@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useDirection } from '@/hooks/app/useDirection';
 import { useColors, useThemeName } from '@/hooks/app/useTheme';
-import { fontFamilies, MAX_FONT_SCALE } from '@/lib/theme/tokens';
+import { type ColorToken, fontFamilies, MAX_FONT_SCALE } from '@/lib/theme/tokens';
 import { AppText } from './AppText';
 
 export interface TextFieldProps extends TextInputProps {
@@ -11,6 +11,9 @@ export interface TextFieldProps extends TextInputProps {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
+  /** Marks the border when the caller shows the error elsewhere. */
+  hasError?: boolean;
+  borderColor?: ColorToken;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** For phone numbers and codes, which stay left-to-right in Arabic. */
@@ -23,6 +26,8 @@ export function TextField({
   isLabelHidden = false,
   hint,
   error,
+  hasError = Boolean(error),
+  borderColor,
   leading,
   trailing,
   isLtr = false,
@@ -35,7 +40,7 @@ export function TextField({
   const themeName = useThemeName();
   const isRtl = useDirection() === 'rtl' && !isLtr;
   const [isFocused, setIsFocused] = useState(false);
-  const idleBorderColor = isFocused ? colors.accent : colors.border;
+  const idleBorderColor = colors[borderColor ?? (isFocused ? 'accent' : 'border')];
 
   return (
     <View className="gap-1.5">
@@ -46,7 +51,7 @@ export function TextField({
       )}
       <View
         className={`min-h-[50px] flex-row items-center gap-2 rounded-control border bg-surface ps-4 ${trailing ? 'pe-1' : 'pe-4'}`}
-        style={{ borderColor: error ? colors.danger : idleBorderColor }}
+        style={{ borderColor: hasError ? colors.danger : idleBorderColor }}
       >
         {leading}
         <TextInput

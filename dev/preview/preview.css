@@ -11,3 +11,8 @@ html input,
 html textarea {
   outline: none;
 }
+
+/* On a phone, a multiline field starts at one line and grows. */
+html textarea {
+  field-sizing: content;
+}

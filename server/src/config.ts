@@ -4,7 +4,7 @@ import { StartupError } from './startup-error.ts';
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
-const configSchema = z.object({
+export const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: positiveIntegerSchema.min(4).default(12),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),

@@ -14,6 +14,9 @@ import { startWorker } from './jobs/worker.ts';
 import { createSocketServer } from './realtime/socket-server.ts';
 import { StartupError } from './startup-error.ts';
 
+// Node's default of 5 minutes would cut off a 10 MiB part on an uplink below 35 kB/s.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+
 export interface ServerOptions extends Omit<Context, 'pool' | 'io'> {
   middleware?: RequestHandler;
 }
@@ -34,7 +37,10 @@ async function assertFfmpegInstalled(): Promise<void> {
 }
 
 async function startApi(context: Context, middleware?: RequestHandler): Promise<number> {
-  const httpServer = createServer(createApp(context, middleware));
+  const httpServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS },
+    createApp(context, middleware),
+  );
   context.io.attach(httpServer);
   for (const feature of features) feature.addSocketEvents?.(context);
 

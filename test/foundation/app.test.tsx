@@ -24,3 +24,9 @@ test('an unknown link shows the not-found screen', async () => {
   await renderApp('/unknown/path');
   expect(await screen.findByText("This page doesn't exist")).toBeOnTheScreen();
 });
+
+test("a student who follows a link to a teacher's screen is told that it is for teachers", async () => {
+  await signIn();
+  await renderApp('/teacher/reels');
+  expect(await screen.findByText('Only approved teachers can do this.')).toBeOnTheScreen();
+});
