@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { setTimeout as delay } from 'node:timers/promises';
 import { parseEnv } from 'node:util';
 
@@ -70,18 +69,15 @@ async function waitForPort(port: string): Promise<void> {
   }
 }
 
-function startApi(): Promise<void> {
+/** Resolves with the test logins, which the server sends once its demo data is loaded. */
+async function startApi(): Promise<string> {
   const server = startProcess(['--import', 'tsx', 'dev/main.ts'], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, PORT: ports.PORT },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
   });
-  return new Promise((resolve) => {
-    createInterface(server.stdout!).on('line', (line) => {
-      console.log(line);
-      if (line.includes('API ready')) resolve();
-    });
-  });
+  const [logins] = await once(server, 'message');
+  return logins;
 }
 
 function startPreview(): Promise<void> {
@@ -111,7 +107,7 @@ async function startAll(): Promise<void> {
   process.on('SIGINT', () => stopAll(0));
   process.on('SIGTERM', () => stopAll(0));
 
-  await startApi();
+  const logins = await startApi();
   // Loading a Metro configuration empties NativeWind's native style cache, so the phone's is last.
   await startPreview();
   await startMetro();
@@ -121,7 +117,8 @@ Mirqat is running. Ctrl-C stops everything.
   Browser preview  http://localhost:${ports.PREVIEW_PORT}
   Metro (phone)    http://localhost:${ports.METRO_PORT}
 
-${readFileSync(path.join(SERVER_DIRECTORY, 'dev/demo/logins.txt'), 'utf8')}`);
+${logins}
+`);
 }
 
 void startAll();

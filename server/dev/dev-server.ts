@@ -3,6 +3,7 @@ import pretty from 'pino-pretty';
 import type { Environment } from '../src/config.ts';
 import { type RunningServer, startServer } from '../src/server.ts';
 import { createDatabaseIfMissing } from './databases.ts';
+import { keepExistingData, loadDemoDataOnce } from './demo/load.ts';
 import { parseDevConfig } from './dev-config.ts';
 import { createDevRouter } from './dev-router.ts';
 import { FakeCodeSender } from './fake-code-sender.ts';
@@ -24,6 +25,16 @@ export async function startDevServer(environment: Environment): Promise<RunningS
     pushSender: new FakePushSender(devLogger),
     middleware: createDevRouter(codeSender),
   });
-  devLogger.info(`API ready at http://localhost:${server.port}`);
+
+  const { pool } = server.context;
+  const url = `http://localhost:${server.port}`;
+  if (environment.SEED_DEMO_DATA === 'false' || config.PROCESS_ROLE !== 'all') {
+    await keepExistingData(pool);
+  } else {
+    devLogger.level = 'silent';
+    await loadDemoDataOnce({ url, pool, codeSender });
+    devLogger.level = 'info';
+  }
+  devLogger.info(server.port ? `API ready at ${url}` : 'Worker ready');
   return server;
 }
