@@ -195,7 +195,8 @@ export function selectSubmittedAttempt(
     `SELECT ${ATTEMPT_SUMMARY_COLUMNS_SQL}, attempt.revision_id AS "revisionId", attempt.answers,
        student.id AS "studentId", student.display_name AS "studentName",
        attempt.elapsed_sec AS "elapsedSec", attempt.original_score AS "originalScore",
-       quiz.published AND quiz.deleted_at IS NULL AS "isQuizAvailable",
+       quiz.published AND quiz.deleted_at IS NULL AND teacher.deleted_at IS NULL
+         AS "isQuizAvailable",
        (SELECT ARRAY[other.score, other.max_score] FROM attempts other
         WHERE ${SAME_STUDENT_AND_QUIZ_SQL} AND other.attempt_number = attempt.attempt_number - 1)
          AS "previousScore",
@@ -203,6 +204,7 @@ export function selectSubmittedAttempt(
      FROM attempts attempt
      JOIN quizzes quiz ON quiz.id = attempt.quiz_id
      JOIN courses course ON course.id = attempt.course_id
+     JOIN users teacher ON teacher.id = course.teacher_id
      JOIN users student ON student.id = attempt.user_id AND student.deleted_at IS NULL
      WHERE attempt.id = $1 AND attempt.submitted_at IS NOT NULL
        AND $2 IN (attempt.user_id, course.teacher_id)`,
