@@ -65,5 +65,5 @@ export const tokenSchema = z.string().max(200);
 export const streamFileNameSchema = z.string().regex(/^\w{1,30}\.(m3u8|ts|jpg)$/);
 
 export const lectureStreamSchema = z
-  .object({ url: z.string(), posterUrl: z.string() })
+  .object({ url: z.string(), posterUrl: z.string(), durationSec: z.int() })
   .meta({ id: 'LectureStream' });

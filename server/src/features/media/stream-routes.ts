@@ -22,7 +22,7 @@ export const streamRoutes = [
       const claims = { lectureId: params.id, sessionId: session?.id };
       const { durationSec } = await loadLectureVideo(context.pool, claims);
       if (session) await markTargetRead(context, session.userId, params.id);
-      return buildLectureStreamUrls(context.config, claims, durationSec);
+      return { ...buildLectureStreamUrls(context.config, claims, durationSec), durationSec };
     },
   }),
 

@@ -1,0 +1,53 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Tag } from '@/components/ui/Tag';
+import { describeFailureReason } from '@/lib/uploads/failure-messages';
+import type { UploadJob } from '@/lib/uploads/jobs';
+import { cancelUpload, resumeUpload } from '@/lib/uploads/queue';
+import { UploadSummary } from './UploadSummary';
+
+function chooseAnotherFile({ id, targetType, targetId, courseId }: UploadJob): void {
+  if (targetType === 'reel') {
+    void cancelUpload(id);
+    router.push('/teacher/reels/new');
+  } else {
+    const mode = targetType === 'note' ? 'note' : 'video';
+    router.push(`/teacher/courses/${courseId}/upload?lectureId=${targetId}&mode=${mode}`);
+  }
+}
+
+export function UploadCard({ job, onCancel }: { job: UploadJob; onCancel(): void }): ReactNode {
+  const { t, i18n } = useLingui();
+  const typeTags = {
+    lecture: { label: t`Lecture`, icon: 'videocam-outline' },
+    reel: { label: t`Reel`, icon: 'play-circle-outline' },
+    note: { label: t`PDF note`, icon: 'document-text-outline' },
+  } as const;
+  const canCancel = job.state !== 'processing' && job.state !== 'done';
+
+  return (
+    <Card className={`gap-3 px-4 pt-4 ${canCancel ? 'pb-1' : 'pb-4'}`}>
+      <UploadSummary job={job} />
+      {job.state === 'failed' && (
+        <>
+          <Notice message={describeFailureReason(i18n, job.failureReason)} />
+          <Button
+            variant="secondary"
+            icon={job.canRetry ? 'refresh' : 'folder-open-outline'}
+            label={job.canRetry ? t`Try again` : t`Choose another file`}
+            onPress={() => (job.canRetry ? resumeUpload(job.id) : chooseAnotherFile(job))}
+          />
+        </>
+      )}
+      <View className={`flex-row items-center justify-between gap-3 ${canCancel ? '-mt-2' : ''}`}>
+        <Tag tone="neutral" {...typeTags[job.targetType]} />
+        {canCancel && <Button variant="link" label={t`Cancel upload`} onPress={onCancel} />}
+      </View>
+    </Card>
+  );
+}
