@@ -48,7 +48,7 @@ export default function ProfileSetupScreen(): ReactNode {
         />
       }
     >
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={{ gap: 18 }}>
         <AuthHeading
           title={t`Welcome to Mirqat`}
           message={t`Use your real name, so your teachers and students know you.`}

@@ -35,7 +35,7 @@ export default function SignInScreen(): ReactNode {
       header={<ScreenHeader onNavigate={codeRequest ? showPhoneForm : goBack} />}
       offlineMessage={t`No connection. Connect to sign in.`}
     >
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={{ gap: 18 }}>
         {codeRequest ? (
           <CodeForm
             key={codeRequest.resendAtMs}

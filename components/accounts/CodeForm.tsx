@@ -55,11 +55,8 @@ export function CodeForm({ request, onResent, onChangePhone }: CodeFormProps): R
   return (
     <>
       <AuthHeading title={t`Enter the verification code`} message={t`We sent it over WhatsApp to`}>
-        <View className="-my-2 flex-row flex-wrap items-center justify-center gap-1">
+        <View className="-my-2 flex-row flex-wrap items-center justify-center gap-x-1">
           <AppText weight="semibold">{formatPhone(request.phone)}</AppText>
-          <AppText color="textMuted" aria-hidden>
-            ·
-          </AppText>
           <Button label={t`Change`} variant="link" onPress={onChangePhone} />
         </View>
       </AuthHeading>

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { CountryCode } from 'libphonenumber-js/mobile';
 import { type ReactNode, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -61,9 +61,11 @@ function CountryList({ selectedCode, onSelect }: CountryListProps): ReactNode {
             title={country.names[locale]}
             titleColor={country.code === selectedCode ? 'accent' : 'text'}
             leading={
-              <AppText variant="heading" aria-hidden>
-                {country.flag}
-              </AppText>
+              <View aria-hidden className="min-w-10 rounded-xl bg-accentSurface px-1 py-1.5">
+                <AppText variant="small" weight="bold" color="accent" isCentered>
+                  {country.code}
+                </AppText>
+              </View>
             }
             trailing={
               <>

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { Icon } from '@/components/ui/Icon';
+import { Tag } from '@/components/ui/Tag';
 import { TextField } from '@/components/ui/TextField';
 import { getCountry } from '@/lib/accounts/countries';
 import { getExamplePhone, type PhoneInput, updatePhoneInput } from '@/lib/accounts/phone';
@@ -24,7 +25,7 @@ export function PhoneField({ value, onChange, onSubmit, error }: PhoneFieldProps
   const { t } = useLingui();
   const locale = useStore(settingsStore, (settings) => settings.locale);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const { flag, callingCode, names } = getCountry(value.countryCode);
+  const { callingCode, names } = getCountry(value.countryCode);
   const countryName = names[locale];
 
   const countryButton = (
@@ -34,7 +35,7 @@ export function PhoneField({ value, onChange, onSubmit, error }: PhoneFieldProps
       onPress={() => setIsPickerVisible(true)}
       className="min-h-11 flex-row items-center gap-1.5 active:opacity-60"
     >
-      <AppText variant="heading">{flag}</AppText>
+      <Tag label={value.countryCode} />
       <AppText variant="label">{callingCode}</AppText>
       <Icon name="chevron-down" size={16} color="textMuted" />
       <View className="mx-1 h-6 w-px bg-border" />

@@ -36,7 +36,7 @@ export function ResendCode({
         />
       )}
       {isWaiting && (
-        <AppText variant="caption" color="textMuted" isCentered className="py-3">
+        <AppText variant="caption" color="textMuted" isCentered className="py-1">
           {t`You can ask for a new code in ${remainingTime}`}
         </AppText>
       )}

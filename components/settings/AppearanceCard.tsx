@@ -18,6 +18,12 @@ const LANGUAGES: { value: Settings['locale']; label: string }[] = [
 export function AppearanceCard(): ReactNode {
   const { t } = useLingui();
   const settings = useStore(settingsStore);
+  const themes: { value: Settings['theme']; label: string }[] = [
+    { value: 'day', label: t({ message: 'Day', context: 'theme' }) },
+    { value: 'night', label: t({ message: 'Night', context: 'theme' }) },
+    { value: 'system', label: t({ message: 'System', context: 'theme' }) },
+  ];
+
   return (
     <Card>
       <SettingLabel icon="language-outline" label={t`Language`} />
@@ -28,11 +34,7 @@ export function AppearanceCard(): ReactNode {
       />
       <SettingLabel icon="contrast-outline" label={t`Theme`} />
       <SegmentedControl
-        segments={[
-          { value: 'day', label: t({ message: 'Day', context: 'theme' }) },
-          { value: 'night', label: t({ message: 'Night', context: 'theme' }) },
-          { value: 'system', label: t({ message: 'System', context: 'theme' }) },
-        ]}
+        segments={themes}
         value={settings.theme}
         onChange={(theme) => void changePreferences({ theme })}
       />

@@ -23,9 +23,7 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
       <Card className="flex-row items-center gap-3 p-4">
         <Avatar name={user.displayName} size={56} />
         <View className="flex-1">
-          <AppText variant="heading" numberOfLines={3}>
-            {user.displayName}
-          </AppText>
+          <AppText variant="heading">{user.displayName}</AppText>
           <AppText variant="caption" color="textMuted">
             {formatPhone(user.phone)}
           </AppText>

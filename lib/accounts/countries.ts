@@ -8,7 +8,6 @@ export interface Country {
   code: CountryCode;
   /** Such as "+964". */
   callingCode: string;
-  flag: string;
   names: Record<Settings['locale'], string>;
 }
 
@@ -16,18 +15,13 @@ export const DEFAULT_COUNTRY_CODE = 'IQ';
 
 /** Listed first, in this order: Iraq, its neighbours and the nearby Arab countries. */
 const NEARBY_COUNTRY_CODES = 'IQ SY JO SA KW TR IR LB PS EG AE QA BH OM YE'.split(' ');
-const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
 
 const namesByCode: Partial<Record<CountryCode, Country['names']>> = countryNames;
 
 export function getCountry(code: CountryCode): Country {
-  const flagCodePoints = [...code].map(
-    (letter) => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET,
-  );
   return {
     code,
     callingCode: `+${getCountryCallingCode(code)}`,
-    flag: String.fromCodePoint(...flagCodePoints),
     names: namesByCode[code] ?? { ar: code, en: code },
   };
 }

@@ -24,8 +24,6 @@ async function eraseLocalData(userId: string): Promise<void> {
   // The files go first, because the records name them.
   await deleteUploadFiles(userId);
   await deleteUserRecords(userId);
-  const storageKeys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(storageKeys.filter((key) => key.includes(userId)));
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   await AsyncStorage.removeItem(DELETING_USER_KEY);
 }

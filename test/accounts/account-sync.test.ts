@@ -4,9 +4,11 @@ import { deleteAccount } from '@/lib/accounts/deletion';
 import { applyAccountPreferences, changePreferences } from '@/lib/accounts/profile';
 import { signOut } from '@/lib/accounts/sign-out';
 import { syncAccount } from '@/lib/accounts/sync';
+import { getDeviceServices } from '@/lib/device/services';
 import { endSession, sessionStore } from '@/lib/session/store';
 import { settingsStore } from '@/lib/settings';
 import { Collection } from '@/lib/storage/collection';
+import { addJob } from '@/lib/uploads/jobs';
 import { createErrorReply, getRequests, mockRoute } from '../support/mock-api';
 import { signIn } from '../support/users';
 
@@ -81,6 +83,16 @@ describe('account deletion', () => {
     await deleteAccount();
     expect(await drafts.list(user.id)).toEqual([]);
     expect(await drafts.list(otherUser.id)).toEqual(['draft']);
+  });
+
+  test("deletes the files of the user's uploads", async () => {
+    const user = await signIn();
+    const { keptFiles } = getDeviceServices().uploadFiles;
+    keptFiles.add('job-1');
+    await addJob({ id: 'job-1', userId: user.id, state: 'paused' });
+    mockRoute('DELETE /me', undefined);
+    await deleteAccount();
+    expect([...keptFiles]).toEqual([]);
   });
 
   test('clears the image cache', async () => {

@@ -13,7 +13,8 @@ beforeEach(() => mockRoute('POST /auth/send-code', { resendAfterSec: 60 }));
 afterEach(() => jest.restoreAllMocks());
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function submitPhone(text = '07701234567', location = '/sign-in') {
