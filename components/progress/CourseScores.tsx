@@ -41,7 +41,7 @@ export function CourseScores({ points, quizId, onQuizChange }: CourseScoresProps
       {shownPoints.length > 0 && (
         <Card className="p-4">
           <AppText role="heading" variant="label">{t`Scores over time`}</AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" className="pb-1">
             {describeScores(i18n, shownPoints)}
           </AppText>
           <ScoreChart points={shownPoints} />

@@ -70,7 +70,7 @@ export function PracticeFeedback({ practice, question }: PracticeProps): ReactNo
         </View>
       )}
       <Button
-        label={isLastQuestion ? t`Finish the review` : t({ message: 'Next', context: 'question' })}
+        label={isLastQuestion ? t`Finish the review` : t`Next`}
         isDisabled={!isAnswered}
         onPress={practice.showNextQuestion}
       />

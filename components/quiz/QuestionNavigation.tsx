@@ -34,7 +34,7 @@ export function QuestionNavigation({ controls }: { controls: AttemptControls }):
       <View className="flex-row gap-2">
         <Button
           variant="secondary"
-          label={t({ message: 'Previous', context: 'question' })}
+          label={t`Previous`}
           isDisabled={questionIndex === 0}
           onPress={() => showQuestion(questionIndex - 1)}
         />
@@ -50,7 +50,7 @@ export function QuestionNavigation({ controls }: { controls: AttemptControls }):
           <SubmitButton controls={controls} className="flex-1" />
         ) : (
           <Button
-            label={t({ message: 'Next', context: 'question' })}
+            label={t`Next`}
             onPress={() => showQuestion(questionIndex + 1)}
             className="flex-1"
           />
