@@ -1,16 +1,21 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
+import { useLectureUpload } from '@/hooks/editor/useLectureUpload';
 import type { CourseLecture } from '@/lib/editor/course-cache';
 import { openLectureUpload } from '@/lib/editor/navigation';
 import { describeFailureReason } from '@/lib/uploads/failure-messages';
 import { FreeToggle } from './FreeToggle';
 import { LectureStatus } from './LectureStatus';
+import { LectureUploadProgress } from './LectureUploadProgress';
+
+// Short enough to feel direct, and long enough that a scroll does not lift a row.
+const DRAG_DELAY_MS = 200;
 
 interface EditorLectureCardProps {
   courseId: string;
@@ -31,11 +36,7 @@ export function EditorLectureCard({
 }: EditorLectureCardProps): ReactNode {
   const { t, i18n } = useLingui();
   const { title, position } = lecture;
-
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    if (nativeEvent.actionName === 'activate') onOpenMenu();
-    else onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1);
-  }
+  const uploadJob = useLectureUpload(lecture.id);
 
   return (
     <View
@@ -44,27 +45,31 @@ export function EditorLectureCard({
       <View className="flex-row items-center">
         <Pressable
           role="button"
-          aria-label={t`Reorder ${title}, position ${position}`}
           accessibilityActions={[
-            { name: 'activate' },
             { name: 'moveUp', label: t`Move up` },
             { name: 'moveDown', label: t`Move down` },
           ]}
-          onAccessibilityAction={handleAccessibilityAction}
-          onPressIn={onDragStart}
-          className="w-11 items-center justify-center self-stretch"
+          onAccessibilityAction={({ nativeEvent }) =>
+            onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+          }
+          onPress={onOpenMenu}
+          onLongPress={onDragStart}
+          delayLongPress={DRAG_DELAY_MS}
+          className="flex-1 flex-row items-center py-3 pe-2 active:opacity-70"
         >
-          <AppText variant="small" weight="bold" color="accent">
-            {position}
-          </AppText>
-          <Icon name="reorder-two-outline" color="textMuted" />
+          <View className="w-11 items-center">
+            <AppText variant="small" weight="bold" color="accent">
+              {position}
+            </AppText>
+            <Icon name="reorder-two-outline" color="textMuted" />
+          </View>
+          <View className="flex-1">
+            <AppText weight="semibold" numberOfLines={2}>
+              {title}
+            </AppText>
+            {!uploadJob && <LectureStatus lecture={lecture} />}
+          </View>
         </Pressable>
-        <View className="flex-1 py-3 pe-2">
-          <AppText weight="semibold" numberOfLines={2}>
-            {title}
-          </AppText>
-          <LectureStatus lecture={lecture} />
-        </View>
         <FreeToggle courseId={courseId} lecture={lecture} />
         <IconButton
           icon="ellipsis-vertical"
@@ -74,7 +79,8 @@ export function EditorLectureCard({
           onPress={onOpenMenu}
         />
       </View>
-      {lecture.status === 'failed' && (
+      {uploadJob && <LectureUploadProgress job={uploadJob} />}
+      {!uploadJob && lecture.status === 'failed' && (
         <View className="px-3 pb-1">
           <Notice message={describeFailureReason(i18n, lecture.failureReason)} />
           <Button

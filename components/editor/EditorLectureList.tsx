@@ -13,8 +13,8 @@ import { playSelectionHaptic } from '@/lib/haptics';
 import { EditorLectureCard } from './EditorLectureCard';
 import { LectureActions } from './LectureActions';
 
-// Above the system's touch slop (about 10), so that scrolling wins unless a row is being dragged.
-const DRAG_ACTIVATION_DISTANCE = 16;
+// Above the system's touch slop (about 10), or the list's pan gesture would block scrolling.
+const IDLE_ACTIVATION_DISTANCE = 20;
 
 export interface EditorListProps {
   course: Schemas['CourseDetail'];
@@ -51,7 +51,7 @@ export function EditorLectureList({ course, header, onRefresh }: EditorListProps
             />
           </View>
         )}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        activationDistance={isDragging ? 1 : IDLE_ACTIVATION_DISTANCE}
         onDragBegin={() => {
           playSelectionHaptic();
           setIsDragging(true);
@@ -73,7 +73,7 @@ export function EditorLectureList({ course, header, onRefresh }: EditorListProps
         ListFooterComponent={
           lectures.length > 1 ? (
             <AppText variant="caption" color="textMuted" isCentered>
-              {t`Drag a lecture by its number to reorder it.`}
+              {t`Hold a lecture, then drag it to change the order.`}
             </AppText>
           ) : null
         }

@@ -31,7 +31,7 @@ export function FreeToggle({
         playSelectionHaptic();
         updateLecture.mutate({ isFree: !isFree }, { onError: showError });
       }}
-      className={`min-h-11 min-w-[52px] items-center justify-center rounded-xl px-1 pt-1 active:opacity-60 ${isFree ? 'bg-successSurface' : 'bg-track'}`}
+      className={`min-h-11 min-w-14 items-center justify-center rounded-xl px-1 pt-1 active:opacity-60 ${isFree ? 'bg-successSurface' : 'bg-track'}`}
     >
       <Icon name={isFree ? 'lock-open-outline' : 'lock-closed-outline'} size={16} color={color} />
       <AppText variant="small" weight="semibold" color={color}>

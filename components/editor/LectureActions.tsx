@@ -5,6 +5,7 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useDeleteLecture, useDeleteNote } from '@/hooks/editor/useLectureEditing';
+import { useLectureUpload } from '@/hooks/editor/useLectureUpload';
 import type { CourseLecture } from '@/lib/editor/course-cache';
 import { openLectureUpload } from '@/lib/editor/navigation';
 import { isolateText } from '@/lib/format/bidi';
@@ -32,6 +33,8 @@ export function LectureActions({
   const deleteLecture = useDeleteLecture(courseId, lecture.id);
   const closeSheet = (): void => setOpenSheet(null);
   const { id: lectureId, status, position, hasNote } = lecture;
+  const uploadJob = useLectureUpload(lectureId);
+  const needsVideo = !uploadJob && (status === 'failed' || status === 'uploading');
   const title = isolateText(lecture.title);
 
   const actions: (SheetAction | false)[] = [
@@ -40,7 +43,7 @@ export function LectureActions({
       label: t`Watch`,
       onPress: () => router.push(`/lectures/${lectureId}`),
     },
-    (status === 'failed' || status === 'uploading') && {
+    needsVideo && {
       icon: 'cloud-upload-outline',
       label: t`Upload again`,
       onPress: () => openLectureUpload(courseId, { lectureId }),

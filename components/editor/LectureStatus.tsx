@@ -22,7 +22,9 @@ export function LectureStatus({ lecture }: { lecture: CourseLecture }): ReactNod
   }
   return (
     <View className="flex-row pt-0.5" aria-live="polite">
-      {lecture.status === 'uploading' && <Tag label={t`Uploading`} icon="cloud-upload-outline" />}
+      {lecture.status === 'uploading' && (
+        <Tag label={t`Awaiting video`} icon="cloud-upload-outline" />
+      )}
       {lecture.status === 'processing' && (
         <Tag label={t`Processing`} icon="hourglass-outline" tone="warning" />
       )}

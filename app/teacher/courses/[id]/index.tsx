@@ -33,7 +33,7 @@ export default function CourseEditorScreen(): ReactNode {
   return (
     <Screen
       header={
-        <ScreenHeader title={t`Manage course`}>
+        <ScreenHeader title={t`Course editor`}>
           {isOwner && (
             <IconButton
               icon="eye-outline"
