@@ -54,7 +54,7 @@ describe('scores', () => {
     const { teacher, students, quiz, getStatistics } = await createQuizWithStudents();
     await submitAnswers(teacher, quiz, [0, 1, 2]);
     await submitAnswers(students[0], quiz, [0, 1, 2]);
-    await students[0].api.delete('/me');
+    await students[0].api.delete('/me').expect(204);
     const statistics = await getStatistics();
     expect([statistics.attemptCount, statistics.questions[0].studentCount]).toEqual([0, 0]);
   });

@@ -73,7 +73,7 @@ describe('membership', () => {
 
   test('a deleted student has no row and no page', async () => {
     const { teacher, course, students } = await createRoster(server, ['زينب', 'علي']);
-    await students[0].api.delete('/me');
+    await students[0].api.delete('/me').expect(204);
     expect(getNames(await listStudents({ teacher, course }))).toEqual(['علي']);
     await teacher.api.get(`/courses/${course.id}/students/${students[0].id}`).expect(404);
   });

@@ -1,0 +1,91 @@
+import { randomUUID } from 'expo-crypto';
+import type { Schemas } from '../api/types';
+
+export type Quiz = Schemas['EditableQuiz'];
+
+export interface QuestionForm {
+  /** Identifies the question within the form. */
+  key: string;
+  /** The server's id. A new question has none. */
+  id?: string;
+  text: string;
+  imageKey: string | null;
+  options: string[];
+  correctIndex: number | null;
+  marks: number;
+  explanation: string;
+}
+
+export interface QuizForm {
+  /** Generated here for a new quiz, so a repeated request cannot create a second one. */
+  id: string;
+  title: string;
+  timeLimitSec: number | null;
+  questions: QuestionForm[];
+}
+
+/** A new question, with its own key and no id even when `values` come from another question. */
+export function createQuestion(values: Partial<QuestionForm> = {}): QuestionForm {
+  return {
+    text: '',
+    imageKey: null,
+    options: ['', '', '', ''],
+    correctIndex: null,
+    marks: 1,
+    explanation: '',
+    ...values,
+    key: randomUUID(),
+    id: undefined,
+  };
+}
+
+export function createQuizForm(quiz?: Quiz): QuizForm {
+  if (!quiz)
+    return { id: randomUUID(), title: '', timeLimitSec: null, questions: [createQuestion()] };
+  return {
+    id: quiz.id,
+    title: quiz.title,
+    timeLimitSec: quiz.timeLimitSec,
+    questions: quiz.questions.map((question) => ({
+      ...question,
+      key: question.id,
+      text: question.text ?? '',
+      explanation: question.explanation ?? '',
+    })),
+  };
+}
+
+export function isQuestionBlank({ text, imageKey, options, explanation }: QuestionForm): boolean {
+  return !imageKey && [text, explanation, ...options].every((value) => !value.trim());
+}
+
+export function sumMarks(questions: QuestionForm[]): number {
+  return questions.reduce((sum, { marks }) => sum + marks, 0);
+}
+
+export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
+  const movedItems = [...items];
+  movedItems.splice(toIndex, 0, ...movedItems.splice(fromIndex, 1));
+  return movedItems;
+}
+
+/** The same option stays correct. If it is the removed one, none is. */
+export function removeOption(question: QuestionForm, removedIndex: number): QuestionForm {
+  const options = question.options.filter((_, index) => index !== removedIndex);
+  const { correctIndex } = question;
+  if (correctIndex === null || correctIndex < removedIndex) return { ...question, options };
+  return {
+    ...question,
+    options,
+    correctIndex: correctIndex === removedIndex ? null : correctIndex - 1,
+  };
+}
+
+/** `form` must have passed validation. */
+export function createQuizInput(form: QuizForm, published: boolean): Schemas['QuizInput'] {
+  const questions = form.questions.map(({ key, correctIndex, ...question }) => {
+    if (correctIndex === null) throw new Error(`correctIndex is null for question key=${key}`);
+    return { ...question, correctIndex };
+  });
+  return { title: form.title, timeLimitSec: form.timeLimitSec, published, questions };
+}
