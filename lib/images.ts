@@ -4,6 +4,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { api, getAuthorizationHeaders, resolveApiUrl } from './api/client';
 import type { Schemas } from './api/types';
+import { getDeviceServices } from './device/services';
 
 const MAX_IMAGE_BYTES = 2 * 1024 ** 2;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -29,11 +30,12 @@ export async function compressImage(asset: ImagePickerAsset): Promise<Compressed
       context.resize(asset.width >= asset.height ? { width: maxSide } : { height: maxSide });
     }
     const image = await context.renderAsync();
-    const { base64, width, height } = await image.saveAsync({
+    const { base64, width, height, uri } = await image.saveAsync({
       format: SaveFormat.JPEG,
       compress: quality,
       base64: true,
     });
+    getDeviceServices().uploadFiles.discardPickedFile(uri);
     image.release();
     context.release();
     if (base64 && byteLength(base64) <= MAX_IMAGE_BYTES) return { base64, width, height };

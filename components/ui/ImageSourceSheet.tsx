@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { type ReactNode, useState } from 'react';
+import { getDeviceServices } from '@/lib/device/services';
 import { type CompressedImage, compressImage } from '@/lib/images';
 import { showToast } from '@/lib/toast';
 import { ActionSheet } from './ActionSheet';
@@ -21,7 +22,9 @@ export function ImageSourceSheet({ onPick, ...sheetProps }: ImageSourceSheetProp
   async function pickImage(launchPicker: typeof ImagePicker.launchCameraAsync): Promise<void> {
     try {
       const [asset] = (await launchPicker({ mediaTypes: 'images' })).assets ?? [];
-      if (asset) onPick(await compressImage(asset));
+      if (!asset) return;
+      onPick(await compressImage(asset));
+      getDeviceServices().uploadFiles.discardPickedFile(asset.uri);
     } catch {
       showToast(t`We couldn't read this image. Choose another one.`, 'danger');
     }
