@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { TextField } from '@/components/ui/TextField';
-import { formatCode, parseCodeInput } from '@/lib/codes/code-text';
+import { CODE_LENGTH, formatCode, parseCodeInput } from '@/lib/codes/code-text';
 import { fontFamilies } from '@/lib/theme/tokens';
 
 interface CodeFieldProps {
@@ -19,7 +19,7 @@ export function CodeField({ code, error, onChange, onSubmit }: CodeFieldProps): 
     <TextField
       label={t`Subscription code`}
       isLtr
-      placeholder="XXXXX-XXXXX"
+      placeholder={formatCode('X'.repeat(CODE_LENGTH))}
       value={formatCode(code)}
       error={error}
       onChangeText={(text) => onChange(parseCodeInput(text))}

@@ -14,7 +14,6 @@ import { type RedeemedCourse, useCurrentAccess, useRedemption } from '@/hooks/co
 import { describeError } from '@/lib/api/error-messages';
 import { CODE_LENGTH, findCode, hasExcludedCharacter } from '@/lib/codes/code-text';
 import { REDEMPTION_MESSAGES } from '@/lib/codes/redemption-messages';
-import { isolateText } from '@/lib/format/bidi';
 import { CodeField } from './CodeField';
 import { UnboundCourseCard } from './UnboundCourseCard';
 
@@ -110,9 +109,8 @@ export function RedeemForm({ courseId, onUnlocked, onSkip }: RedeemFormProps): R
   );
 }
 
-function RedeemIntroduction({ title = '' }: { title?: string }): ReactNode {
+function RedeemIntroduction({ title }: { title?: string }): ReactNode {
   const { t } = useLingui();
-  const courseTitle = isolateText(title);
   return (
     <View className="items-center gap-2 py-4">
       <IconCircle icon="ticket-outline" size={80} />
@@ -121,9 +119,14 @@ function RedeemIntroduction({ title = '' }: { title?: string }): ReactNode {
       </AppText>
       <AppText color="textMuted" isCentered>
         {title
-          ? t`It unlocks every lecture and quiz of "${courseTitle}".`
+          ? t`It unlocks every lecture and quiz of:`
           : t`It unlocks every lecture and quiz of your teacher's course.`}
       </AppText>
+      {title ? (
+        <AppText weight="semibold" color="accent" isCentered numberOfLines={2}>
+          {title}
+        </AppText>
+      ) : null}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { formatLectureCount, formatStudentCount } from '@/lib/format/counts';
 
 export function DashboardCourseCard({ course }: { course: Schemas['DashboardCourse'] }): ReactNode {
   const { t, i18n } = useLingui();
+  const publishedLabel = t({ message: 'Published', context: 'course' });
   return (
     <Card
       className="flex-row items-center gap-3 p-2.5"
@@ -30,7 +31,7 @@ export function DashboardCourseCard({ course }: { course: Schemas['DashboardCour
         </AppText>
       </View>
       {course.published ? (
-        <Tag label={t({ message: 'Published', context: 'course' })} tone="success" />
+        <Tag label={publishedLabel} tone="success" />
       ) : (
         <Tag label={t`Draft`} tone="neutral" />
       )}
