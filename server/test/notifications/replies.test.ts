@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addDevice, createClass } from '../support/factories.ts';
+import { uploadImage } from '../support/images.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { announceLecture, getNotifications, openThread } from './helpers.ts';
@@ -43,6 +44,15 @@ test('the preview is the first 140 characters', async () => {
   const { student, sendReply } = await createConversation();
   await sendReply('س'.repeat(2000));
   expect((await getNotifications(student)).items[0].replyPreview).toBe('س'.repeat(140));
+});
+
+test('a reply that is only an image has no preview', async () => {
+  const { teacher, student, sendReply } = await createConversation();
+  await sendReply('First');
+  await sendReply(undefined, { imageKey: await uploadImage(teacher, 'chat') });
+  expect((await getNotifications(student)).items).toMatchObject([
+    { replyCount: 2, replyPreview: null },
+  ]);
 });
 
 test('a reply moves its notification to the top', async () => {

@@ -9,17 +9,15 @@ export const PUSH_TIMEOUT_MS = 10_000;
 const PUSH_BATCH_SIZE = 100;
 // With graphile-worker's exponential backoff, the last attempt is about 3.5 hours after the first.
 const MAX_PUSH_ATTEMPTS = 10;
-// A lower number runs first: a reply does not wait behind the batches of a lecture.
+// A lower number runs first, and other jobs have 0. So a backlog of pushes starves no other job,
+// and a reply does not wait behind the batches of a lecture.
 const PRIORITY_BY_TYPE = { chat_reply: 1, new_lecture: 2 };
 
 interface PushBatch extends NotificationTarget {
   userIds: string[];
 }
 
-/**
- * Adds one job for each batch of `userIds`, or none without a PushSender. The jobs share a named
- * queue, which runs one job at a time, so a slow sender occupies at most one worker slot.
- */
+/** Adds one job for each batch of `userIds`, or none without a PushSender. */
 export async function enqueuePushes(
   { pushSender }: Context,
   database: Database,
@@ -32,7 +30,7 @@ export async function enqueuePushes(
   }));
   await executeStatement(
     database,
-    `SELECT graphile_worker.add_job($1, batch, queue_name => 'push', max_attempts => $3, priority => $4)
+    `SELECT graphile_worker.add_job($1, batch, max_attempts => $3, priority => $4)
      FROM json_array_elements($2) batch`,
     [sendPushesJob.name, JSON.stringify(batches), MAX_PUSH_ATTEMPTS, PRIORITY_BY_TYPE[target.type]],
   );

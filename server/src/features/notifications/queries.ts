@@ -78,7 +78,11 @@ export function updateRead(
   );
 }
 
-async function queryUserIds(database: Database, text: string, values: unknown[]) {
+async function queryUserIds(
+  database: Database,
+  text: string,
+  values: unknown[],
+): Promise<string[]> {
   const rows = await queryRows<{ user_id: string }>(database, text, values);
   return rows.map((row) => row.user_id);
 }
