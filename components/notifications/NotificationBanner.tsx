@@ -41,10 +41,10 @@ export function NotificationBanner({ alert }: { alert: Alert }): ReactNode {
       <Animated.View
         entering={FadeInUp}
         exiting={FadeOutUp}
-        style={{ position: 'absolute', top: insets.top + 8, start: 12, end: 12 }}
+        style={{ position: 'absolute', top: insets.top + 2, start: 8, end: 8 }}
       >
         <View
-          className="flex-row items-center rounded-card border border-border bg-surfaceRaised pe-1"
+          className="flex-row items-center rounded-card border border-accent bg-surfaceRaised pe-1"
           style={{ boxShadow: '0 8px 28px rgba(0,0,0,0.28)' }}
         >
           <Pressable

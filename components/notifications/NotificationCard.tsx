@@ -20,6 +20,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
   const { title, subtitle, body } = describeNotification(i18n, notification);
   const isToday = dayjs().isSame(createdAt, 'day');
   const time = isToday ? formatRelativeTime(i18n, createdAt) : formatTime(i18n, createdAt);
+  const unreadLabel = t({ message: 'Unread', context: 'notification' });
 
   return (
     <Pressable
@@ -36,20 +37,18 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
           {!read && (
             <View
               role="img"
-              aria-label={t({ message: 'Unread', context: 'notification' })}
+              aria-label={unreadLabel}
               className="mt-2 h-2.5 w-2.5 rounded-full bg-accent"
             />
           )}
         </View>
         <AppText numberOfLines={2}>{body}</AppText>
         {/* Separate texts, so that a long course title is cut and the time is not. */}
-        <View className="flex-row gap-1">
+        <View className="flex-row items-center gap-1.5">
           <AppText variant="caption" color="textMuted" numberOfLines={1} className="shrink">
             {subtitle}
           </AppText>
-          <AppText variant="caption" color="textMuted" aria-hidden>
-            ·
-          </AppText>
+          <View className="h-[3px] w-[3px] rounded-full bg-textMuted" />
           <AppText variant="caption" color="textMuted" className="shrink-0">
             {time}
           </AppText>

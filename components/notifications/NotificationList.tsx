@@ -1,27 +1,35 @@
 import { useLingui } from '@lingui/react/macro';
 import dayjs from 'dayjs';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
-import { useNotificationList } from '@/hooks/notifications/useNotificationList';
+import { useNotificationPages } from '@/hooks/notifications/useNotificationPages';
 import { useOpenLink } from '@/hooks/notifications/useOpenLink';
 import { formatDay } from '@/lib/format/dates';
-import { type NotificationFilter, refreshNotifications } from '@/lib/notifications/cache';
+import {
+  type NotificationFilter,
+  refreshNotifications,
+  seedFilteredList,
+} from '@/lib/notifications/cache';
 import { getNotificationLink } from '@/lib/notifications/links';
 import type { Notification } from '@/lib/notifications/types';
 import { NotificationCard } from './NotificationCard';
+import { NotificationFilterBar } from './NotificationFilterBar';
 import { NotificationsEmptyState } from './NotificationsEmptyState';
 
 /** The type filter, and the notifications under a heading for each day. */
 export function NotificationList(): ReactNode {
-  const { t, i18n } = useLingui();
-  const { query, filter, changeFilter } = useNotificationList();
+  const { i18n } = useLingui();
+  const [filter, setFilter] = useState<NotificationFilter>('all');
+  const query = useNotificationPages(filter);
   const openLink = useOpenLink();
+
+  function changeFilter(nextFilter: NotificationFilter): void {
+    if (nextFilter !== 'all' && nextFilter !== filter) seedFilteredList(nextFilter);
+    setFilter(nextFilter);
+  }
 
   function renderNotification(notification: Notification, previous?: Notification): ReactNode {
     const isFirstOfDay =
@@ -43,24 +51,7 @@ export function NotificationList(): ReactNode {
 
   return (
     <>
-      <View className="flex-row items-center gap-2 px-4 pb-3">
-        <View className="flex-1">
-          <SegmentedControl<NotificationFilter>
-            value={filter}
-            onChange={changeFilter}
-            segments={[
-              { value: 'all', label: t`All` },
-              { value: 'new_lecture', label: t`Lectures` },
-              { value: 'chat_reply', label: t`Replies` },
-            ]}
-          />
-        </View>
-        <IconButton
-          icon="options-outline"
-          label={t`Notification settings`}
-          onPress={() => router.push('/notification-settings')}
-        />
-      </View>
+      <NotificationFilterBar filter={filter} onChange={changeFilter} />
       <PagedList
         key={filter}
         query={query}

@@ -1,5 +1,4 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import { api } from '../api/client';
 import { queryClient } from '../api/query-client';
 import type { AppQueryKey } from '../api/query-keys';
 import type { Schemas } from '../api/types';
@@ -14,26 +13,6 @@ export const UNREAD_COUNT_KEY = ['notifications', 'unreadCount'] as const;
 
 export function getListKey(filter: NotificationFilter): AppQueryKey {
   return [...LISTS_KEY, filter];
-}
-
-export function fetchNotificationPage(
-  filter: NotificationFilter,
-  cursor: string | undefined,
-  signal: AbortSignal,
-): Promise<NotificationPage> {
-  const type = filter === 'all' ? undefined : filter;
-  return api.get('/notifications', { query: { type, cursor }, signal });
-}
-
-/** Saves the list before it is opened, so what the bell counts can be read offline. */
-export function prefetchList(): Promise<void> {
-  return queryClient.prefetchInfiniteQuery({
-    queryKey: getListKey('all'),
-    queryFn: ({ pageParam, signal }) =>
-      fetchNotificationPage('all', pageParam ?? undefined, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (lastPage: NotificationPage) => lastPage.nextCursor,
-  });
 }
 
 /** Fills the list of `type` from the full list, so a filter applies at once and works offline. */
