@@ -1,5 +1,6 @@
 import { invalidateQueryGroups, queryClient } from '../api/query-client';
 import type { Schemas } from '../api/types';
+import { COURSE_DETAIL_KEY } from '../courses/queries';
 
 type CourseDetail = Schemas['CourseDetail'];
 export type CourseLecture = Schemas['CourseLecture'];
@@ -9,7 +10,7 @@ export async function updateCachedCourse(
   courseId: string,
   update: (course: CourseDetail) => CourseDetail,
 ): Promise<void> {
-  const queryKey = ['courses', 'detail', courseId] as const;
+  const queryKey = [...COURSE_DETAIL_KEY, courseId] as const;
   // A fetch that began before the change would otherwise undo it.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData<CourseDetail>(queryKey, (course) => course && update(course));
