@@ -64,7 +64,7 @@ module.exports = defineConfig([
           `JSXElement[openingElement.name.name!='Trans'] > JSXText[value=${HAS_WORD}]`,
           `JSXElement > JSXExpressionContainer > Literal[value=${HAS_WORD}]`,
           `JSXAttribute[name.name=${TEXT_PROP}] > Literal[value=${HAS_WORD}]`,
-          `JSXAttribute Property[key.name=${TEXT_PROP}] > Literal.value[value=${HAS_WORD}]`,
+          `JSXAttribute :not(CallExpression) > ObjectExpression > Property[key.name=${TEXT_PROP}] > Literal.value[value=${HAS_WORD}]`,
           `CallExpression[callee.name='showToast'] > Literal:first-child`,
         ].map((selector) => ({ selector, message: UNTRANSLATED_MESSAGE })),
       ],

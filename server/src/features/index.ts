@@ -10,7 +10,6 @@ import { dashboardFeature } from './dashboard/index.ts';
 import { healthFeature } from './health/index.ts';
 import { imagesFeature } from './images/index.ts';
 import { lecturesFeature } from './lectures/index.ts';
-import { maintenanceFeature } from './maintenance/index.ts';
 import { mediaFeature } from './media/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { quizzesFeature } from './quizzes/index.ts';
@@ -28,7 +27,6 @@ export const features: Feature[] = [
   healthFeature,
   imagesFeature,
   lecturesFeature,
-  maintenanceFeature,
   mediaFeature,
   notificationsFeature,
   quizzesFeature,
