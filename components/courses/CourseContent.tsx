@@ -73,7 +73,7 @@ export function CourseContent({ course, onRefresh }: CourseContentProps): ReactN
       }
       ListEmptyComponent={
         <EmptyState
-          icon={section === 'lectures' ? 'videocam-outline' : 'help-circle-outline'}
+          icon={section === 'lectures' ? 'videocam-outline' : 'clipboard-outline'}
           title={section === 'lectures' ? t`No lectures yet` : t`No quizzes yet`}
           message={t`They will appear here as soon as the teacher publishes them.`}
         />

@@ -15,6 +15,8 @@ import { joinDetails } from '@/lib/format/bidi';
 import { CourseCover } from './CourseCover';
 import { CourseDescription } from './CourseDescription';
 
+const LONG_TITLE_LENGTH = 50;
+
 /** The top of Course Detail: cover, title, description, the user's standing and the teacher. */
 export function CourseOverview({ course }: { course: Schemas['CourseDetail'] }): ReactNode {
   const { i18n } = useLingui();
@@ -28,7 +30,10 @@ export function CourseOverview({ course }: { course: Schemas['CourseDetail'] }):
         className={`w-full rounded-card ${course.coverUrl ? 'aspect-video' : 'h-[150px]'}`}
       />
       <View>
-        <AppText role="heading" variant="title">
+        <AppText
+          role="heading"
+          variant={course.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+        >
           {course.title}
         </AppText>
         {course.description !== '' && <CourseDescription text={course.description} />}

@@ -28,7 +28,7 @@ export function CourseQuizRow({ quiz, isLocked, onPress }: CourseQuizRowProps): 
           : formatMarkCount(i18n, quiz.maxScore),
         quiz.timeLimitSec !== null && formatDuration(i18n, quiz.timeLimitSec),
       ])}
-      leading={<IconCircle icon="help-circle-outline" size={36} />}
+      leading={<IconCircle icon="clipboard-outline" size={40} />}
       trailing={
         <>
           {isAttempted && <ScoreTag percentage={quiz.bestPercentage} />}

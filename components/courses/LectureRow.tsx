@@ -19,8 +19,12 @@ interface LectureRowProps {
 
 export function LectureRow({ course, lecture, isPlaying, onPress }: LectureRowProps): ReactNode {
   const { t, i18n } = useLingui();
+  const durationSec = lecture.durationSec ?? 0;
+  const remainingSec = durationSec - lecture.positionSec;
+  const isInProgress = lecture.positionSec > 0 && remainingSec > 0 && !lecture.completed;
+  const duration = formatDuration(i18n, isInProgress ? remainingSec : durationSec);
   const details = joinDetails(i18n, [
-    formatDuration(i18n, lecture.durationSec ?? 0),
+    isInProgress ? t`${duration} left` : duration,
     lecture.hasNote && t`PDF note`,
   ]);
 

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -6,6 +7,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { formatClock } from '@/lib/format/numbers';
 import type { LecturePlayback } from '@/lib/lectures/playback';
+import { gradients } from '@/lib/theme/tokens';
 
 export const SKIP_SEC = 10;
 
@@ -61,9 +63,11 @@ export function SeekBar({ playback, onDragChange }: SeekBarProps): ReactNode {
           className="mx-2 h-11 flex-1 justify-center"
         >
           <View className="h-1.5 flex-row items-center rounded-full bg-white/25">
-            <View
-              className="h-full rounded-full bg-violet-400"
-              style={{ width: `${(100 * positionSec) / durationSec}%` }}
+            <LinearGradient
+              colors={gradients.progress}
+              start={{ x: 0, y: 0 }}
+              end={{ x: 1, y: 0 }}
+              style={{ width: `${(100 * positionSec) / durationSec}%`, height: 6, borderRadius: 3 }}
             />
             <View className="-mx-[7px] h-3.5 w-3.5 rounded-full bg-onPrimary" />
           </View>

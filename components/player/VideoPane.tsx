@@ -1,4 +1,4 @@
-import { type VideoPlayer, VideoView } from 'expo-video';
+import { VideoView } from 'expo-video';
 import { memo, type ReactNode, type Ref, useRef } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,20 +7,22 @@ import { PlayerControls } from './PlayerControls';
 import { PlayerStatus } from './PlayerStatus';
 
 interface VideoSurfaceProps {
-  player: VideoPlayer;
+  playback: LecturePlayback;
   ref: Ref<VideoView>;
 }
 
 // In full screen the system shows its own controls, whatever `nativeControls` says.
-const VideoSurface = memo(function VideoSurface({ player, ref }: VideoSurfaceProps): ReactNode {
+const VideoSurface = memo(function VideoSurface({ playback, ref }: VideoSurfaceProps): ReactNode {
   return (
     <VideoView
       ref={ref}
-      player={player}
+      player={playback.player}
       nativeControls={false}
       contentFit="contain"
       allowsVideoFrameAnalysis={false}
       fullscreenOptions={{ enable: true, orientation: 'landscape' }}
+      onFullscreenEnter={() => playback.setFullscreen(true)}
+      onFullscreenExit={() => playback.setFullscreen(false)}
       style={{ width: '100%', height: '100%' }}
     />
   );
@@ -36,7 +38,7 @@ export function VideoPane({ playback, onPlayNext }: VideoPaneProps): ReactNode {
   const isReady = useStore(playback.store, (state) => state.phase === 'ready');
   return (
     <View className="aspect-video w-full overflow-hidden bg-black">
-      <VideoSurface ref={videoView} player={playback.player} />
+      <VideoSurface ref={videoView} playback={playback} />
       {isReady ? (
         <PlayerControls
           playback={playback}

@@ -1,4 +1,5 @@
 import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
+import { AppState, type AppStateStatus } from 'react-native';
 import { createStore } from 'zustand';
 import { api, resolveApiUrl } from '../api/client';
 import { ApiError } from '../api/errors';
@@ -27,6 +28,7 @@ export class LecturePlayback {
   private loadController?: AbortController;
   private timer?: ReturnType<typeof setTimeout>;
   private isFocused = false;
+  private isFullscreen = false;
   private failureCount = 0;
 
   constructor(
@@ -47,6 +49,7 @@ export class LecturePlayback {
       player.addListener('timeUpdate', ({ currentTime }) => this.handleTime(currentTime)),
       player.addListener('playbackRateChange', ({ playbackRate }) => this.handleRate(playbackRate)),
       player.addListener('playToEnd', () => this.handleEnd()),
+      AppState.addEventListener('change', (appState) => this.handleAppState(appState)),
     ];
     const unsubscribeFromResume = subscribeToResume(() => {
       if (this.isFocused && canRetryLoad(this.state)) this.retry();
@@ -70,6 +73,10 @@ export class LecturePlayback {
     this.cancelLoad();
     if (this.recorder) this.pause();
     void this.recorder?.saveAndRefresh();
+  }
+
+  setFullscreen(isFullscreen: boolean): void {
+    this.isFullscreen = isFullscreen;
   }
 
   retry(): void {
@@ -208,6 +215,14 @@ export class LecturePlayback {
     if (this.state.phase === 'ready' && PLAYBACK_RATES.includes(playbackRate)) {
       settingsStore.setState({ playbackRate });
     }
+  }
+
+  /**
+   * Keeps a lecture that is still loading from starting in the background. Android's full screen
+   * is an activity of its own, so the app counts as in the background during it.
+   */
+  private handleAppState(appState: AppStateStatus): void {
+    if (appState === 'background' && !this.isFullscreen) this.pause();
   }
 
   private handleEnd(): void {

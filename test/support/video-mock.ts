@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 export const activePlayers = new Set();
 
 /** Stands in for expo-video's native player. Tests drive it with `emit`. */
-class FakeVideoPlayer {
+export class FakeVideoPlayer {
   status = 'idle';
   playing = false;
   currentTime = 0;
