@@ -28,10 +28,18 @@ export function UploadCard({ job, onCancel }: { job: UploadJob; onCancel(): void
     reel: { label: t`Reel`, icon: 'play-circle-outline' },
     note: { label: t`PDF note`, icon: 'document-text-outline' },
   } as const;
-  const canCancel = job.state !== 'processing' && job.state !== 'done';
+  const typeTag = <Tag tone="neutral" {...typeTags[job.targetType]} />;
+
+  if (job.state === 'processing' || job.state === 'done') {
+    return (
+      <Card>
+        <UploadSummary job={job} trailing={typeTag} />
+      </Card>
+    );
+  }
 
   return (
-    <Card className={`gap-3 px-4 pt-4 ${canCancel ? 'pb-1' : 'pb-4'}`}>
+    <Card className="gap-3 px-4 pb-1 pt-4">
       <UploadSummary job={job} />
       {job.state === 'failed' && (
         <>
@@ -44,9 +52,9 @@ export function UploadCard({ job, onCancel }: { job: UploadJob; onCancel(): void
           />
         </>
       )}
-      <View className={`flex-row items-center justify-between gap-3 ${canCancel ? '-mt-2' : ''}`}>
-        <Tag tone="neutral" {...typeTags[job.targetType]} />
-        {canCancel && <Button variant="link" label={t`Cancel upload`} onPress={onCancel} />}
+      <View className="-mt-2 flex-row items-center justify-between gap-3">
+        {typeTag}
+        <Button variant="link" label={t`Cancel upload`} onPress={onCancel} />
       </View>
     </Card>
   );

@@ -24,11 +24,13 @@ const STATE_ICONS: Record<UploadJob['state'], { icon: IconName; tone: Tone }> = 
 
 interface UploadSummaryProps {
   job: UploadJob;
+  /** Shown in place of the pause button, for a job that has none. */
+  trailing?: ReactNode;
   onPress?(): void;
 }
 
 /** A job's title, status, progress and pause button. It alone re-renders as bytes are sent. */
-export function UploadSummary({ job, onPress }: UploadSummaryProps): ReactNode {
+export function UploadSummary({ job, trailing, onPress }: UploadSummaryProps): ReactNode {
   const { t, i18n } = useLingui();
   const isOnline = useIsOnline();
   const transfer = useStore(transferStore, (state) =>
@@ -70,6 +72,7 @@ export function UploadSummary({ job, onPress }: UploadSummaryProps): ReactNode {
         {isPaused && (
           <IconButton icon="play" label={t`Resume upload`} onPress={() => resumeUpload(job.id)} />
         )}
+        {trailing}
       </View>
       {(job.state === 'queued' || isPaused) && (
         <ProgressBar

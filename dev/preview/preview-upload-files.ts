@@ -1,43 +1,47 @@
 import { UploadFileError, type UploadFiles } from '@/lib/device/upload-files';
 
-async function readPickedFile(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
+const STORE_NAME = 'files';
+
+/** A browser's pickers return each asset with its `file`. Fetching its `uri` would copy it. */
+const pickedFiles = new Map<string, Blob>();
+
+/** Runs one request on the IndexedDB store, and resolves with its result once it is committed. */
+function runRequest<Result>(
+  createRequest: (store: IDBObjectStore) => IDBRequest<Result>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const opening = indexedDB.open('uploads');
+    opening.onupgradeneeded = () => opening.result.createObjectStore(STORE_NAME);
+    opening.onerror = () => reject(opening.error);
+    opening.onsuccess = () => {
+      const transaction = opening.result.transaction(STORE_NAME, 'readwrite');
+      const request = createRequest(transaction.objectStore(STORE_NAME));
+      transaction.oncomplete = () => resolve(request.result);
+      transaction.onabort = () => reject(transaction.error);
+      opening.result.close();
+    };
+  });
 }
 
-async function readKeptFile(fileName: string): Promise<Blob> {
-  try {
-    const directory = await navigator.storage.getDirectory();
-    return await (await directory.getFileHandle(fileName)).getFile();
-  } catch (cause) {
-    throw new UploadFileError(`Cannot read fileName=${fileName}`, { cause });
-  }
-}
-
-/** Keeps files in the origin private file system, so an upload resumes after a reload. */
+/** Keeps files in IndexedDB, so an upload resumes after a reload. */
 export const previewUploadFiles: UploadFiles = {
-  measurePickedFile: async ({ uri, duration }) => ({
-    sizeBytes: (await readPickedFile(uri)).size,
-    durationSec: duration ?? 0,
-  }),
+  async measurePickedFile(asset) {
+    const { file } = asset as typeof asset & { file: Blob };
+    pickedFiles.set(asset.uri, file);
+    return { sizeBytes: file.size, durationSec: asset.duration ?? 0 };
+  },
 
-  // The browser holds only a reference to a picked file, and releases it with the page.
-  discardPickedFile: () => {},
+  discardPickedFile: (uri) => void pickedFiles.delete(uri),
 
   async keepFile(uri, fileName) {
-    const directory = await navigator.storage.getDirectory();
-    const handle = await directory.getFileHandle(fileName, { create: true });
-    await (await readPickedFile(uri)).stream().pipeTo(await handle.createWritable());
+    await runRequest((store) => store.put(pickedFiles.get(uri), fileName));
   },
 
-  async deleteFile(fileName) {
-    const directory = await navigator.storage.getDirectory();
-    await directory.removeEntry(fileName).catch((error: DOMException) => {
-      if (error.name !== 'NotFoundError') throw error;
-    });
-  },
+  deleteFile: (fileName) => runRequest((store) => store.delete(fileName)),
 
   async sendPart({ fileName, offset, byteCount, url, headers, signal, onProgress }) {
-    const part = (await readKeptFile(fileName)).slice(offset, offset + byteCount);
+    const file = await runRequest<Blob | undefined>((store) => store.get(fileName));
+    if (!file) throw new UploadFileError(`No file is kept as fileName=${fileName}`);
     signal.throwIfAborted();
     // Unlike fetch, XMLHttpRequest reports upload progress.
     return new Promise((resolve, reject) => {
@@ -48,7 +52,7 @@ export const previewUploadFiles: UploadFiles = {
       request.onload = () => resolve({ status: request.status, body: request.responseText });
       request.onerror = request.onabort = () => reject(new Error(`No reply from url=${url}`));
       signal.addEventListener('abort', () => request.abort());
-      request.send(part);
+      request.send(file.slice(offset, offset + byteCount));
     });
   },
 };

@@ -7,7 +7,7 @@ import { recordOutcome, refreshTargetQueries } from './outcomes';
 import { listParts, sendPart } from './parts';
 import { createProgressReporter, publishTransfer } from './progress';
 
-export const RETRY_DELAYS_MS = [2000, 8000, 30_000];
+const RETRY_DELAYS_MS = [2000, 8000, 30_000];
 
 // Any other refusal, such as a missing part, is repaired by the part list that a retry fetches.
 const PERMANENT_FAILURES = ['note_invalid', 'video_exists', 'payload_too_large', 'forbidden'];

@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buildInputArguments, runProgram } from './ffmpeg.ts';
+import { assertOutputComplete, readPlaylistDuration } from './hls-output.ts';
 import type { SourceVideo } from './probe.ts';
-import { ProcessingFailure } from './processing-failure.ts';
 import { type Rendition, selectFrameRate, selectRenditions } from './renditions.ts';
 import { MASTER_PLAYLIST_NAME, POSTER_NAME } from './stream-urls.ts';
 
@@ -43,7 +42,7 @@ function buildFilterGraph(source: SourceVideo, renditions: Rendition[], frameRat
 }
 
 /** The ffmpeg arguments, after the input's, that write every rendition and the poster. */
-export function buildOutputArguments(source: SourceVideo, outputDirectory: string): string[] {
+function buildOutputArguments(source: SourceVideo, outputDirectory: string): string[] {
   const renditions = selectRenditions(source);
   const frameRate = selectFrameRate(source.frameRate);
   const variants = renditions.map(({ name }, index) =>
@@ -69,13 +68,6 @@ export function buildOutputArguments(source: SourceVideo, outputDirectory: strin
   ];
 }
 
-async function readPlaylistDuration(playlistPath: string): Promise<number> {
-  const playlist = await readFile(playlistPath, 'utf8');
-  const segments = [...playlist.matchAll(/^#EXTINF:([\d.]+)/gm)];
-  if (segments.length === 0) throw new ProcessingFailure('video_damaged', 'No frame was decoded');
-  return segments.reduce((totalSec, [, durationSec]) => totalSec + Number(durationSec), 0);
-}
-
 interface EncodeOptions {
   directory: string;
   /** The parts of the source, and the output directory, are relative to `directory`. */
@@ -98,6 +90,12 @@ export async function encodeVideo(
     ],
     { directory, signal, failureReason: 'video_damaged' },
   );
-  const playlistName = `${selectRenditions(source)[0]!.name}.m3u8`;
-  return readPlaylistDuration(path.join(directory, outputDirectory, playlistName));
+  const outputPath = path.join(directory, outputDirectory);
+  await assertOutputComplete(outputPath);
+  const durationsSec = await Promise.all(
+    selectRenditions(source).map(({ name }) =>
+      readPlaylistDuration(path.join(outputPath, `${name}.m3u8`)),
+    ),
+  );
+  return Math.max(...durationsSec);
 }

@@ -4,9 +4,7 @@ import { createNullableSchema, idSchema } from '../../http/schemas.ts';
 const MEBIBYTE = 1024 ** 2;
 export const PART_BYTES = 10 * MEBIBYTE;
 
-export const targetTypeSchema = z
-  .enum(['lecture', 'reel', 'note'])
-  .meta({ id: 'UploadTargetType' });
+const targetTypeSchema = z.enum(['lecture', 'reel', 'note']).meta({ id: 'UploadTargetType' });
 export type TargetType = z.output<typeof targetTypeSchema>;
 
 export const MAX_UPLOAD_BYTES: Record<TargetType, number> = {

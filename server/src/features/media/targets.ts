@@ -44,7 +44,7 @@ export async function lockTarget(
   );
 }
 
-export interface VideoState {
+interface VideoState {
   status: UploadStatus;
   failureReason?: FailureReason;
   videoKey?: string;
