@@ -51,7 +51,11 @@ export function PasteSheet({ capacity, onAdd, ...sheetProps }: PasteSheetProps):
     <BottomSheet {...sheetProps} title={t`Paste questions`} hasOwnScrolling>
       <FlatList
         data={[...errors, ...acceptedQuestions]}
-        renderItem={({ item }) => <PasteResult result={item} />}
+        renderItem={({ item }) => (
+          <View className="pt-2.5">
+            <PasteResult result={item} />
+          </View>
+        )}
         ListHeaderComponent={
           <View className="gap-2.5">
             <AppText variant="caption" color="textMuted">
@@ -72,12 +76,20 @@ export function PasteSheet({ capacity, onAdd, ...sheetProps }: PasteSheetProps):
                   : undefined
               }
             />
-            {pastedText === '' && (
+            {pastedText === '' ? (
               <Button
                 variant="secondary"
                 icon="clipboard-outline"
                 label={t`Paste what you copied`}
                 onPress={pasteClipboard}
+              />
+            ) : (
+              <Button
+                variant="link"
+                icon="close"
+                label={t`Clear the text`}
+                className="-my-2 self-start"
+                onPress={() => setPastedText('')}
               />
             )}
             {questions.length > capacity && (
@@ -91,14 +103,16 @@ export function PasteSheet({ capacity, onAdd, ...sheetProps }: PasteSheetProps):
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         removeClippedSubviews={false}
-        className="flex-1"
-        contentContainerClassName="gap-2.5"
       />
-      <Button
-        label={t`${plural(count, { 0: 'Add the questions', one: 'Add 1 question', other: `Add ${count} questions` })}`}
-        isDisabled={count === 0 || deferredText !== pastedText}
-        onPress={addQuestions}
-      />
+      <View className="flex-row gap-2">
+        <Button
+          className="flex-1"
+          label={t`${plural(count, { 0: 'Add the questions', one: 'Add 1 question', other: `Add ${count} questions` })}`}
+          isDisabled={count === 0 || deferredText !== pastedText}
+          onPress={addQuestions}
+        />
+        <Button variant="secondary" label={t`Cancel`} onPress={sheetProps.onClose} />
+      </View>
     </BottomSheet>
   );
 }

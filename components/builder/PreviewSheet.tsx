@@ -6,7 +6,9 @@ import { QuestionCard } from '@/components/quiz/QuestionCard';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Tag } from '@/components/ui/Tag';
 import type { QuestionForm } from '@/lib/builder/quiz-form';
 import { formatMarkCount } from '@/lib/format/counts';
@@ -27,12 +29,10 @@ export function PreviewSheet({ questions, ...sheetProps }: PreviewSheetProps): R
   const isLast = questionNumber === questionCount;
 
   return (
-    <BottomSheet
-      {...sheetProps}
-      onClosed={() => setIndex(0)}
-      title={t`Student preview`}
-      hasOwnScrolling
-    >
+    <BottomSheet {...sheetProps} onClosed={() => setIndex(0)} hasOwnScrolling>
+      <SectionTitle title={t`Student preview`}>
+        <IconButton icon="close" label={t`Close the preview`} onPress={sheetProps.onClose} />
+      </SectionTitle>
       <View className="flex-row items-center justify-between gap-3">
         <AppText
           variant="caption"

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { QuestionImage } from '@/components/quiz/QuestionImage';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Stepper } from '@/components/ui/Stepper';
 import { TextField } from '@/components/ui/TextField';
@@ -57,14 +56,13 @@ export function QuestionEditor({
       {imageKey && (
         <View>
           <QuestionImage key={imageKey} source={getStoredImageSource(imageKey)} />
-          <View className="absolute end-1 top-1">
-            <IconButton
-              icon="close"
-              variant="filled"
-              label={t`Remove the image`}
-              onPress={() => update({ imageKey: null })}
-            />
-          </View>
+          <Button
+            variant="link"
+            icon="close"
+            label={t`Remove the image`}
+            className="-mb-2 self-start"
+            onPress={() => update({ imageKey: null })}
+          />
         </View>
       )}
       {upload.isError && (

@@ -6,8 +6,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { FlatList, type ScrollViewProps, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, FlatList, type ScrollViewProps, View } from 'react-native';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import type { QuizBuilderState } from '@/hooks/builder/useQuizBuilder';
 import { getKeyChange } from '@/lib/builder/key-changes';
@@ -35,7 +34,6 @@ export function QuestionList({ builder, quiz, header, footer }: QuestionListProp
   const { form, expandedKey, scrollTarget, invalidKeys, actions } = builder;
   const { questions } = form;
   const listRef = useRef<FlatList<QuestionForm>>(null);
-  const isMotionReduced = useReducedMotion();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [editorHeight, setEditorHeight] = useState(ESTIMATED_EDITOR_HEIGHT);
   const expandedIndex = questions.findIndex(({ key }) => key === expandedKey);
@@ -52,10 +50,11 @@ export function QuestionList({ builder, quiz, header, footer }: QuestionListProp
     };
   }
 
-  const scrollToQuestion = useEffectEvent((key?: string) => {
+  const scrollToQuestion = useEffectEvent(async (key?: string) => {
     const index = questions.findIndex((question) => question.key === key);
     // The previous row stays in view, for context.
-    const offset = index < 0 ? 0 : getItemLayout(questions, index).offset - ROW_LENGTH;
+    const offset = index <= 0 ? 0 : getItemLayout(questions, index).offset - ROW_LENGTH;
+    const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
     listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
   });
   useEffect(() => {

@@ -23,7 +23,7 @@ export function QuizEditor(source: QuizFormSource): ReactNode {
   return (
     <Screen
       header={
-        <ScreenHeader title={quiz ? t`Edit quiz` : t`New quiz`}>
+        <ScreenHeader title={builder.form.title.trim() || t`New quiz`}>
           <QuizStatusTag isPublished={isPublished} />
           <QuizMenu builder={builder} quiz={quiz} />
         </ScreenHeader>

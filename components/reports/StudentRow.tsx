@@ -48,7 +48,7 @@ export const StudentRow = memo(function StudentRow({
           <View className="flex-1">
             <ProgressBar percentage={student.completionPercentage} />
           </View>
-          <View className="min-w-8 items-end">
+          <View className="min-w-9 items-end">
             <AppText variant="small" color="textMuted">
               {completion}
             </AppText>

@@ -5,6 +5,7 @@ import {
   queryOptionalRow,
   queryRows,
 } from '../../database/query.ts';
+import { calculateMaxScore } from '../attempts/grading.ts';
 import type { Question, Quiz, QuizInput } from './schemas.ts';
 
 export type QuizRow = Omit<Quiz, 'questions'> & { revisionId: string };
@@ -84,7 +85,7 @@ export async function insertRevision(
   client: PoolClient,
   { id, revisionId, questions }: QuizInput & QuizWrite,
 ): Promise<void> {
-  const maxScore = questions.reduce((sum, { marks }) => sum + marks, 0);
+  const maxScore = calculateMaxScore(questions);
   await executeStatement(
     client,
     'INSERT INTO quiz_revisions (id, quiz_id, question_count, max_score) VALUES ($1, $2, $3, $4)',
