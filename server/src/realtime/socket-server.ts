@@ -5,6 +5,7 @@ import { type DefaultEventsMap, Server } from 'socket.io';
 import { authenticateToken, type Session } from '../features/accounts/sessions.ts';
 import { convertToApiError } from '../http/errors.ts';
 import { createAdapterPool } from './adapter-pool.ts';
+import { addRelayListener } from './relay.ts';
 import { getSessionRoom, getUserRoom } from './rooms.ts';
 
 export type SocketServer = Server<
@@ -45,5 +46,6 @@ export function createSocketServer(pool: Pool, logger: Logger): SocketServer {
     const { session } = socket.data;
     void socket.join([getUserRoom(session.userId), getSessionRoom(session.id)]);
   });
+  addRelayListener(io);
   return io;
 }

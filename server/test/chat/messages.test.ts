@@ -63,6 +63,16 @@ describe('sending', () => {
   });
 });
 
+describe('racing with account deletion', () => {
+  it.each(['studentSocket', 'teacherSocket'])('leaves no message of %s behind', async (sender) => {
+    const chat = await createChat(server);
+    const sends = Array.from({ length: 10 }, () => emitMessage(chat[sender], chat.thread));
+    await Promise.all([chat.student.api.delete('/me').expect(204), Promise.allSettled(sends)]);
+    const sql = 'SELECT FROM messages WHERE thread_id = $1';
+    expect(await server.query(sql, [chat.thread.id])).toEqual([]);
+  });
+});
+
 describe('resending', () => {
   it('stores and emits three parallel sends of one id once', async () => {
     const { thread, studentSocket, teacherSocket } = await createChat(server);

@@ -59,5 +59,5 @@ export async function getMessagePage(user, thread, query = {}) {
 }
 
 export function revokeCode(teacher, code) {
-  return teacher.api.post(`/codes/${code.id}/revoke`).ok((response) => response.ok);
+  return teacher.api.post(`/codes/${code.id}/revoke`).expect(200);
 }

@@ -4,6 +4,7 @@ import type { Database } from '../../database/query.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../http/errors.ts';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import { emitLocallyFirst } from '../../realtime/relay.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
 import { assertAccess } from '../access/course-access.ts';
 import type { Session } from '../accounts/sessions.ts';
@@ -37,10 +38,11 @@ const sortKeySchema = z.tuple([sequenceSchema]);
 function emitToParticipants(
   context: Context,
   thread: Membership,
-  eventName: 'message:new' | 'message:read',
+  name: 'message:new' | 'message:read',
   payload: Message | ReadMark,
 ): void {
-  context.io.to([thread.studentId, thread.teacherId].map(getUserRoom)).emit(eventName, payload);
+  const rooms = [thread.studentId, thread.teacherId].map(getUserRoom);
+  emitLocallyFirst(context.io, { rooms, name, payload });
 }
 
 export async function listMessages(
