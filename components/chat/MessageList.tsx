@@ -94,7 +94,7 @@ export function MessageList({
         backgroundColor: colors.surfaceRaised,
       }}
       scrollToBottomComponent={() => (
-        <View role="button" aria-label={t`Go to the latest message`}>
+        <View aria-label={t`Go to the latest message`}>
           <Icon name="chevron-down" color="accent" />
         </View>
       )}

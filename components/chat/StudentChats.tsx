@@ -50,7 +50,7 @@ export function StudentChats(): ReactNode {
         title={t`Which course is your question about?`}
         actions={courses.map((course) => ({
           icon: 'chatbubble-outline',
-          label: joinDetails(i18n, [course.teacherName, course.title]),
+          label: joinDetails(i18n, [course.title, course.teacherName]),
           onPress: () => openThread({ courseId: course.id }),
         }))}
       />
