@@ -1,12 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useQuizBuilder } from '@/hooks/builder/useQuizBuilder';
 import type { QuizFormSource } from '@/hooks/builder/useQuizForm';
+import { calculateCapacity } from '@/lib/builder/quiz-form';
 import { AddQuestionButtons } from './AddQuestionButtons';
+import { PasteSheet } from './PasteSheet';
 import { QuestionList } from './QuestionList';
 import { QuizMenu } from './QuizMenu';
 import { QuizSettings } from './QuizSettings';
@@ -17,6 +19,7 @@ import { SaveButtons } from './SaveButtons';
 export function QuizEditor(source: QuizFormSource): ReactNode {
   const { t } = useLingui();
   const builder = useQuizBuilder(source);
+  const [isPasting, setIsPasting] = useState(false);
   const { quiz } = source;
   const isPublished = quiz?.published ?? false;
 
@@ -37,9 +40,15 @@ export function QuizEditor(source: QuizFormSource): ReactNode {
           builder={builder}
           quiz={quiz}
           header={<QuizSettings builder={builder} />}
-          footer={<AddQuestionButtons builder={builder} />}
+          footer={<AddQuestionButtons builder={builder} onPaste={() => setIsPasting(true)} />}
         />
       </View>
+      <PasteSheet
+        isVisible={isPasting}
+        onClose={() => setIsPasting(false)}
+        capacity={calculateCapacity(builder.form.questions)}
+        onAdd={builder.actions.append}
+      />
       <RegradeSheet prompt={builder.regradePrompt} />
       <LeaveGuard
         isActive={builder.isDirty && !builder.isFinished}

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { QuizStatusTag } from '@/components/builder/QuizStatusTag';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScoreTag } from '@/components/ui/ScoreTag';
 import { Tag } from '@/components/ui/Tag';
@@ -32,7 +31,6 @@ export function QuizReportCard({ quiz, hasUnsavedChanges }: QuizReportCardProps)
   return (
     <Card className="px-4">
       <ListRow
-        leading={<IconCircle icon="stats-chart-outline" />}
         title={quiz.title}
         subtitle={joinDetails(i18n, [formatQuestionCount(i18n, quiz.questionCount), ...activity])}
         trailing={<ScoreTag percentage={quiz.averagePercentage} />}

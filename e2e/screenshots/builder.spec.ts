@@ -15,7 +15,7 @@ import {
   createTeacher,
   enrollStudent,
 } from '../support/factories';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { createPhysicsQuiz, submitAttempt } from '../support/physics-quiz';
 
 const PASTED_TEXT = [
@@ -73,6 +73,10 @@ async function createActiveCourse(backend, { isNarrow }) {
 
 function createActions(page, variant) {
   return {
+    async closeSheet() {
+      await page.keyboard.press('Escape');
+      await expect(page.locator('[aria-modal]')).toHaveCount(0);
+    },
     capture: (name, options?) => captureScreen(page, name, variant, options),
     press: (message) =>
       page
@@ -93,7 +97,7 @@ for (const variant of [...VARIANTS, NARROW_VARIANT]) {
       user: teacher,
       ...variant,
     });
-    const { capture, press, fill } = createActions(page, variant);
+    const { capture, closeSheet, press, fill } = createActions(page, variant);
 
     await capture('reports-students');
     await press('Sort the students');
@@ -115,7 +119,7 @@ for (const variant of [...VARIANTS, NARROW_VARIANT]) {
     await capture('builder-question');
     await press("Change the question's position");
     await capture('builder-move');
-    await page.keyboard.press('Escape');
+    await closeSheet();
     await page.getByRole('button', { name: quiz.questions[3].text }).click();
     await capture('builder-image');
     await page.getByRole('radio').first().click();
@@ -129,12 +133,12 @@ for (const variant of [...VARIANTS, NARROW_VARIANT]) {
     await press('Next');
     await page.getByRole('dialog').getByRole('radio').first().click();
     await capture('builder-preview');
-    await page.keyboard.press('Escape');
+    await closeSheet();
     await press('Paste questions');
     await capture('builder-paste-empty');
     await fill('Pasted questions', PASTED_TEXT);
     await capture('builder-paste');
-    await page.keyboard.press('Escape');
+    await closeSheet();
     await press('Quiz options');
     await capture('builder-menu');
     await press('Delete the quiz');

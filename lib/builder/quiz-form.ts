@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { Schemas } from '../api/types';
+import { MAX_QUESTION_COUNT } from './limits';
 
 export type Quiz = Schemas['EditableQuiz'];
 
@@ -57,6 +58,11 @@ export function createQuizForm(quiz?: Quiz): QuizForm {
 
 export function isQuestionBlank({ text, imageKey, options, explanation }: QuestionForm): boolean {
   return !imageKey && [text, explanation, ...options].every((value) => !value.trim());
+}
+
+/** How many pasted questions fit. They replace the blank ones. */
+export function calculateCapacity(questions: QuestionForm[]): number {
+  return MAX_QUESTION_COUNT - questions.filter((question) => !isQuestionBlank(question)).length;
 }
 
 export function sumMarks(questions: QuestionForm[]): number {
