@@ -1,29 +1,8 @@
 import { type Database, queryOptionalRow } from '../../database/query.ts';
-import { buildAccessSql, type CourseVisibility } from '../access/course-access.ts';
+import { buildAccessSql } from '../access/course-access.ts';
 import type { Session } from '../accounts/sessions.ts';
 import { TEACHER_JOIN } from '../courses/columns.ts';
 import type { LectureProgress, ProgressReport, ResumableLecture } from './schemas.ts';
-
-interface LectureAccess extends CourseVisibility {
-  courseId: string;
-  isFree: boolean;
-  durationSec: number;
-}
-
-export function selectLectureAccess(
-  database: Database,
-  session: Session,
-  lectureId: string,
-): Promise<LectureAccess | undefined> {
-  return queryOptionalRow<LectureAccess>(
-    database,
-    `SELECT course.id AS "courseId", course.published, lecture.is_free AS "isFree",
-       lecture.duration_sec AS "durationSec", ${buildAccessSql('$2', '$3')} AS access
-     FROM lectures lecture JOIN courses course ON course.id = lecture.course_id ${TEACHER_JOIN}
-     WHERE lecture.id = $1 AND lecture.status = 'ready'`,
-    [lectureId, session.userId, session.installId],
-  );
-}
 
 export function selectProgress(
   database: Database,

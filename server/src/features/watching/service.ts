@@ -1,8 +1,8 @@
 import type { Database } from '../../database/query.ts';
 import { createNotFoundError } from '../../http/errors.ts';
-import { assertAccess, isCourseVisible } from '../access/course-access.ts';
 import type { Session } from '../accounts/sessions.ts';
-import { selectLectureAccess, upsertProgress } from './queries.ts';
+import { loadLectureVideo } from '../media/stream-access.ts';
+import { upsertProgress } from './queries.ts';
 import type { LectureProgress, ProgressReport } from './schemas.ts';
 
 /** Rounds every position to a whole second within the lecture. */
@@ -21,11 +21,7 @@ export async function saveProgress(
   lectureId: string,
   report: ProgressReport,
 ): Promise<LectureProgress> {
-  const lecture = await selectLectureAccess(database, session, lectureId);
-  if (!lecture || !isCourseVisible(lecture)) throw createNotFoundError('Lecture', lectureId);
-  if (!lecture.isFree) assertAccess(lecture.access, lecture.courseId);
-
-  const { durationSec } = lecture;
+  const { durationSec } = await loadLectureVideo(database, { lectureId, sessionId: session.id });
   const progress = await upsertProgress(
     database,
     session.userId,
