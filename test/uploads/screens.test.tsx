@@ -28,6 +28,8 @@ beforeEach(async () => {
   await signInTeacher();
   uploads = mockUploadApi();
   mockCourse();
+  // The Dashboard lies behind these screens, and stays loading.
+  mockRoute('GET /me/dashboard', () => new Promise(() => {}));
   mockRoute('POST /courses/course-1/lectures', LECTURE);
 });
 
