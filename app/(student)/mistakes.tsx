@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { PracticeFeedback, PracticeQuestion } from '@/components/progress/PracticeQuestion';
+import { PracticeFeedback } from '@/components/progress/PracticeFeedback';
+import { PracticeQuestion } from '@/components/progress/PracticeQuestion';
 import { PracticeSummary } from '@/components/progress/PracticeSummary';
 import { QuestionSkeleton } from '@/components/quiz/QuestionSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -23,7 +24,7 @@ export default function MistakesScreen(): ReactNode {
 
   function renderContent(): ReactNode {
     if (question) return <PracticeQuestion practice={practice} question={question} />;
-    if (query.isFetching) {
+    if (query.isFetching && (query.hasNextPage || practice.questionIndex === 0)) {
       return (
         <ScreenScrollView>
           <Skeleton>

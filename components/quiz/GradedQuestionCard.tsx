@@ -47,7 +47,10 @@ export const GradedQuestionCard = memo(function GradedQuestionCard({
       </View>
       {question.text ? <AppText>{question.text}</AppText> : null}
       {question.imageKey ? (
-        <QuestionImage source={getStoredImageSource(question.imageKey)} />
+        <QuestionImage
+          source={getStoredImageSource(question.imageKey)}
+          aspectRatio={question.imageAspectRatio}
+        />
       ) : null}
       {chosenIndex === null && <AnswerLine icon="remove" tone="neutral" text={t`Not answered`} />}
       {chosenIndex !== null && !isCorrect && (

@@ -8,11 +8,17 @@ import { QuestionImage } from './QuestionImage';
 interface QuestionCardProps {
   text?: string | null;
   imageKey?: string | null;
+  imageAspectRatio?: number | null;
   /** Replaces `imageKey` for an image that is not uploaded yet. */
   imageSource?: ImageSource | null;
 }
 
-export function QuestionCard({ text, imageKey, imageSource }: QuestionCardProps): ReactNode {
+export function QuestionCard({
+  text,
+  imageKey,
+  imageAspectRatio,
+  imageSource,
+}: QuestionCardProps): ReactNode {
   const source = useMemo(
     () => imageSource ?? (imageKey ? getStoredImageSource(imageKey) : null),
     [imageSource, imageKey],
@@ -24,7 +30,7 @@ export function QuestionCard({ text, imageKey, imageSource }: QuestionCardProps)
           {text}
         </AppText>
       ) : null}
-      {source && <QuestionImage key={imageKey} source={source} />}
+      {source && <QuestionImage key={imageKey} source={source} aspectRatio={imageAspectRatio} />}
     </Card>
   );
 }

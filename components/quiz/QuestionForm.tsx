@@ -24,7 +24,11 @@ export function QuestionForm({
 }: QuestionFormProps): ReactNode {
   return (
     <ScreenScrollView key={question.id}>
-      <QuestionCard text={question.text} imageKey={question.imageKey} />
+      <QuestionCard
+        text={question.text}
+        imageKey={question.imageKey}
+        imageAspectRatio={question.imageAspectRatio}
+      />
       <View role="radiogroup" className="gap-3">
         {question.options.map((option, index) => (
           <OptionButton

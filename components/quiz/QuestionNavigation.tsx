@@ -31,6 +31,14 @@ export function QuestionNavigation({ controls }: { controls: AttemptControls }):
           onPress={() => showQuestion(answers.indexOf(null))}
         />
       )}
+      {!isLastQuestion && unansweredCount === 0 && (
+        <Button
+          variant="link"
+          icon="checkmark-circle-outline"
+          label={t`All answered. Submit now`}
+          onPress={controls.submitAnswers}
+        />
+      )}
       <View className="flex-row gap-2">
         <Button
           variant="secondary"

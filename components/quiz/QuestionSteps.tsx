@@ -44,7 +44,7 @@ export function QuestionSteps({
         </View>
       )}
       <View className="flex-row items-center justify-between gap-3">
-        <AppText variant="caption" color="textMuted" aria-live="polite">
+        <AppText variant="caption" color="textMuted" aria-live="polite" className="shrink-0">
           {t`Question ${questionNumber} of ${questionCount}`}
         </AppText>
         {children}

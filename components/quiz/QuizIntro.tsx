@@ -11,6 +11,8 @@ import type { Schemas } from '@/lib/api/types';
 import { formatClock, formatCount } from '@/lib/format/numbers';
 import { gradients } from '@/lib/theme/tokens';
 
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 /** What a student should know before starting. */
 export function QuizIntro({ quiz }: { quiz: Schemas['QuizOverview'] }): ReactNode {
   const { t } = useLingui();
@@ -29,7 +31,11 @@ export function QuizIntro({ quiz }: { quiz: Schemas['QuizOverview'] }): ReactNod
             <AppText variant="caption" color="onPrimary" numberOfLines={1}>
               {quiz.courseTitle}
             </AppText>
-            <AppText role="heading" variant="title" color="onPrimary">
+            <AppText
+              role="heading"
+              variant={quiz.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              color="onPrimary"
+            >
               {quiz.title}
             </AppText>
           </View>

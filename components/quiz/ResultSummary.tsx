@@ -25,7 +25,7 @@ export function ResultSummary({ result, isOwn }: ResultSummaryProps): ReactNode 
 
   return (
     <>
-      <Card>
+      <Card className="gap-3 px-4 pb-2.5 pt-4">
         <View className="flex-row items-center gap-4">
           <ProgressRing percentage={percentage} size={112}>
             <AppText variant="title" maxFontSizeMultiplier={1.15}>
@@ -58,7 +58,7 @@ export function ResultSummary({ result, isOwn }: ResultSummaryProps): ReactNode 
             </View>
           </View>
         </View>
-        <View className="flex-row border-t border-border pt-3">
+        <View className="flex-row border-t border-border pt-2">
           <ResultFigure
             label={t`Time taken`}
             value={elapsedSec === null ? '–' : formatClock(elapsedSec)}
@@ -93,11 +93,11 @@ function ChangeTag({ change }: { change: number }): ReactNode {
 
 function ResultFigure({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <View accessible className="flex-1 flex-row flex-wrap items-center justify-center gap-x-2 px-1">
-      <AppText variant="caption" color="textMuted">
+    <View accessible className="flex-1 items-center px-1">
+      <AppText weight="bold">{value}</AppText>
+      <AppText variant="small" color="textMuted" isCentered>
         {label}
       </AppText>
-      <AppText weight="bold">{value}</AppText>
     </View>
   );
 }

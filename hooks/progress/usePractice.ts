@@ -22,7 +22,7 @@ export interface Practice {
 
 /** Steps through the missed questions. Nothing is sent or stored, so no attempt is created. */
 export function usePractice(query: IncorrectAnswersQuery): Practice {
-  // Questions are tracked by value and id, so a refreshed list cannot shift the one on screen.
+  // Tracked by id and not by index, so a refreshed list cannot repeat or skip a question.
   const [finished, setFinished] = useState<{ id: string; isCorrect: boolean }[]>([]);
   const [choice, setChoice] = useState<{ question: Question; optionIndex: number }>();
 

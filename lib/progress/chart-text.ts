@@ -3,7 +3,7 @@ import { msg } from '@lingui/core/macro';
 import dayjs from 'dayjs';
 import type { Schemas } from '../api/types';
 import { formatAttemptCount } from '../format/counts';
-import { formatDate, formatDay, formatTime } from '../format/dates';
+import { formatDay, formatTime } from '../format/dates';
 import { formatPercentage } from '../format/numbers';
 
 type ScorePoint = Schemas['ScorePoint'];
@@ -33,7 +33,7 @@ export function formatAxisLabels(i18n: I18n, points: ScorePoint[]): string[] {
     .filter((_, index) => [0, middleIndex, lastIndex].includes(index))
     .map((time) => {
       if (isOneDay) return formatTime(i18n, time);
-      // Three Iraqi month names do not fit under the chart.
-      return i18n.locale === 'ar' ? dayjs(time).format('D/M') : formatDate(i18n, time);
+      // Three years, or three Iraqi month names, do not fit under the chart.
+      return dayjs(time).format(i18n.locale === 'ar' ? 'D/M' : 'D MMM');
     });
 }

@@ -9,7 +9,7 @@ export function isAnsweredCorrectly(question: Schemas['GradedQuestion']): boolea
 
 export function getResultHeadline(result: Schemas['AttemptResult']): MessageDescriptor {
   if (result.score === result.maxScore) return msg`Full marks!`;
-  if (result.isPersonalBest) return msg`Well done, your best yet!`;
+  if (result.isPersonalBest) return msg`Your best yet!`;
   switch (getScoreTone(result.percentage)) {
     case 'success':
       return msg`Great result!`;

@@ -8,6 +8,7 @@ export const QUESTIONS = [2, 3, 5].map((marks, index) => ({
   id: `question-${index + 1}`,
   text: `Text of question ${index + 1}`,
   imageKey: null,
+  imageAspectRatio: null,
   options: ['Farad', 'Ohm', 'Henry'],
   marks,
 }));

@@ -29,7 +29,7 @@ test('the filters keep the numbers that the questions had in the quiz', async ()
 test('a personal best shows the time taken and the change from the previous attempt', async () => {
   await openResult(createResult(await signIn(), { previousPercentage: 30, isPersonalBest: true }));
 
-  expect(screen.getByText('Well done, your best yet!')).toBeOnTheScreen();
+  expect(screen.getByText('Your best yet!')).toBeOnTheScreen();
   expect(screen.getByText(/\+20. from last time/)).toBeOnTheScreen();
   expect(screen.getByText(/8:12/)).toBeOnTheScreen();
 });

@@ -105,8 +105,7 @@ test('Submit is disabled and points to the unanswered question until all are ans
 
   await pressButton('Go to the unanswered question');
   await chooseOption(/Ohm/);
-  await pressButton('Next');
-  await pressButton('Submit');
+  await pressButton('All answered. Submit now');
 
   expect(await screen.findByText(/5\/10/)).toBeOnTheScreen();
   expect(getRequests(SUBMIT_ROUTE)).toMatchObject([{ body: { answers: [0, 1, 0] } }]);

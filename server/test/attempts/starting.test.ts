@@ -1,9 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { addDevice, createStudent } from '../support/factories.ts';
+import { uploadImage } from '../support/images.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
   ALL_RIGHT,
   createClassWithQuiz,
+  editQuestion,
   getBody,
   LAST_WRONG,
   sendSubmission,
@@ -43,6 +45,13 @@ test('the deadline is the time limit after the server time', async () => {
 test('an untimed attempt has no deadline', async () => {
   const { student, quiz } = await createClassWithQuiz(server);
   expect((await startAttempt(student, quiz)).deadlineAt).toBeNull();
+});
+
+test("a question has its image's aspect ratio, so the screen can reserve its space", async () => {
+  const { teacher, student, quiz } = await createClassWithQuiz(server);
+  await editQuestion(teacher, quiz, 0, { imageKey: await uploadImage(teacher, 'question') });
+  const { questions } = await startAttempt(student, quiz);
+  expect(questions.map((question) => question.imageAspectRatio)).toEqual([64 / 48, null, null]);
 });
 
 test('each start creates a new attempt', async () => {

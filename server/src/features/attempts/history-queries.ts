@@ -1,16 +1,13 @@
 import { type Database, queryOptionalRow, queryRow, queryRows } from '../../database/query.ts';
 import { AVERAGE_PERCENTAGE_SQL } from '../../lib/percentage.ts';
-import type { AttemptSummary, CourseProgress, IncorrectAnswer } from './schemas.ts';
+import {
+  ATTEMPT_SUMMARY_COLUMNS_SQL,
+  type AttemptSummaryRow,
+  QUESTION_COLUMNS_SQL,
+} from './columns.ts';
+import type { CourseProgress, IncorrectAnswer } from './schemas.ts';
 
 type TimeCursor = [time: string, id: string];
-
-export type AttemptSummaryRow = Omit<AttemptSummary, 'percentage'>;
-
-/** The columns of an AttemptSummaryRow, from the rows aliased `attempt` and `quiz`. */
-export const ATTEMPT_SUMMARY_COLUMNS_SQL = `attempt.id, attempt.quiz_id AS "quizId",
-  quiz.title AS "quizTitle", attempt.course_id AS "courseId",
-  attempt.attempt_number AS "attemptNumber", attempt.score, attempt.max_score AS "maxScore",
-  attempt.is_late AS "isLate", attempt.submitted_at AS "submittedAt"`;
 
 export interface AttemptFilter {
   userId: string;
@@ -42,21 +39,19 @@ export function selectAttempts(
 export function selectRecentAttempts(
   database: Database,
   userId: string,
-  courseIds: string[],
   limit: number,
 ): Promise<AttemptSummaryRow[]> {
   return queryRows(
     database,
     `SELECT ${ATTEMPT_SUMMARY_COLUMNS_SQL}
-     FROM unnest($2::uuid[]) course (id)
-     CROSS JOIN LATERAL (
-       SELECT * FROM attempts
-       WHERE course_id = course.id AND user_id = $1 AND submitted_at IS NOT NULL
-       ORDER BY submitted_at DESC, id DESC LIMIT $3
+     FROM (
+       SELECT *, row_number() OVER (PARTITION BY course_id ORDER BY submitted_at DESC, id DESC)
+       FROM attempts WHERE user_id = $1 AND submitted_at IS NOT NULL
      ) attempt
      JOIN quizzes quiz ON quiz.id = attempt.quiz_id
+     WHERE attempt.row_number <= $2
      ORDER BY attempt.submitted_at, attempt.id`,
-    [userId, courseIds, limit],
+    [userId, limit],
   );
 }
 
@@ -108,28 +103,34 @@ export function selectCourseProgress(
 }
 
 /**
- * The FROM and WHERE clauses for the current questions (`question`) whose latest submitted answer
- * (`latest`) by user $1 was wrong. A question whose options changed since that answer is left out:
- * the student has not earned its key.
+ * Defines `incorrect`: the current questions whose latest submitted answer by user $1 was wrong. A
+ * question whose options changed since that answer is left out: the student has not earned its key.
  */
-const INCORRECT_ANSWERS_SQL = `
-  FROM (
-    SELECT DISTINCT ON (attempt.quiz_id, seen.id) attempt.quiz_id, attempt.submitted_at, seen.id,
-      seen.options, seen.correct_index, attempt.answers[seen.position] AS chosen_index
+const WITH_INCORRECT_ANSWERS_SQL = `
+  WITH latest AS MATERIALIZED (
+    SELECT attempt.*, quiz.course_id, quiz.title AS quiz_title, quiz.revision_id AS current_revision_id
     FROM (
       SELECT DISTINCT ON (revision_id) revision_id, quiz_id, attempt_number, submitted_at, answers
       FROM attempts WHERE user_id = $1 AND submitted_at IS NOT NULL
       ORDER BY revision_id, attempt_number DESC
     ) attempt
-    JOIN questions seen USING (revision_id)
-    ORDER BY attempt.quiz_id, seen.id, attempt.attempt_number DESC
-  ) latest
-  JOIN quizzes quiz ON quiz.id = latest.quiz_id AND quiz.published AND quiz.deleted_at IS NULL
-  JOIN courses course ON course.id = quiz.course_id
-  JOIN users teacher ON teacher.id = course.teacher_id AND teacher.deleted_at IS NULL
-  JOIN questions question ON question.id = latest.id AND question.revision_id = quiz.revision_id
-  WHERE latest.chosen_index IS DISTINCT FROM latest.correct_index
-    AND question.options = latest.options AND question.correct_index = latest.correct_index`;
+    JOIN quizzes quiz ON quiz.id = attempt.quiz_id AND quiz.published AND quiz.deleted_at IS NULL
+    JOIN courses course ON course.id = quiz.course_id
+    JOIN users teacher ON teacher.id = course.teacher_id AND teacher.deleted_at IS NULL
+  ), incorrect AS (
+    SELECT latest.*, seen.id, latest.answers[seen.position] AS chosen_index
+    FROM latest
+    -- OFFSET 0 keeps these lookups on the index; as joins they are planned as scans of all questions.
+    CROSS JOIN LATERAL (SELECT * FROM questions WHERE revision_id = latest.revision_id OFFSET 0) seen
+    WHERE latest.answers[seen.position] IS DISTINCT FROM seen.correct_index
+      AND (latest.revision_id = latest.current_revision_id OR (seen.options, seen.correct_index) = (
+        SELECT options, correct_index FROM questions
+        WHERE id = seen.id AND revision_id = latest.current_revision_id))
+      AND NOT EXISTS (
+        SELECT FROM latest later
+        WHERE later.quiz_id = latest.quiz_id AND later.attempt_number > latest.attempt_number
+          AND EXISTS (SELECT FROM questions WHERE id = seen.id AND revision_id = later.revision_id OFFSET 0))
+  )`;
 
 export function selectIncorrectAnswers(
   database: Database,
@@ -139,13 +140,15 @@ export function selectIncorrectAnswers(
 ): Promise<IncorrectAnswer[]> {
   return queryRows(
     database,
-    `SELECT question.id, question.text, question.image_key AS "imageKey", question.options,
-       question.marks, question.correct_index AS "correctIndex", question.explanation,
-       latest.chosen_index AS "chosenIndex", latest.submitted_at AS "submittedAt",
-       quiz.id AS "quizId", quiz.title AS "quizTitle"
-     ${INCORRECT_ANSWERS_SQL}
-       AND ($2::uuid IS NULL OR course.id = $2) AND (latest.submitted_at, question.id) < ($3, $4)
-     ORDER BY latest.submitted_at DESC, question.id DESC LIMIT $5`,
+    `${WITH_INCORRECT_ANSWERS_SQL}
+     SELECT ${QUESTION_COLUMNS_SQL},
+       incorrect.chosen_index AS "chosenIndex", incorrect.submitted_at AS "submittedAt",
+       incorrect.quiz_id AS "quizId", incorrect.quiz_title AS "quizTitle"
+     FROM incorrect JOIN questions question
+       ON question.id = incorrect.id AND question.revision_id = incorrect.current_revision_id
+     WHERE ($2::uuid IS NULL OR incorrect.course_id = $2)
+       AND (incorrect.submitted_at, incorrect.id) < ($3, $4)
+     ORDER BY incorrect.submitted_at DESC, incorrect.id DESC LIMIT $5`,
     [userId, courseId, ...cursor, limit],
   );
 }
@@ -157,7 +160,8 @@ export async function countIncorrectAnswers(
 ): Promise<Map<string, number>> {
   const rows = await queryRows<{ id: string; count: number }>(
     database,
-    `SELECT course.id, count(*) ${INCORRECT_ANSWERS_SQL} GROUP BY course.id`,
+    `${WITH_INCORRECT_ANSWERS_SQL}
+     SELECT course_id AS id, count(*) FROM incorrect GROUP BY course_id`,
     [userId],
   );
   return new Map(rows.map(({ id, count }) => [id, count]));

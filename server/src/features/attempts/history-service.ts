@@ -4,9 +4,9 @@ import { createPage, decodeTimeCursor, type Page, type PageQuery } from '../../h
 import { calculatePercentage } from '../../lib/percentage.ts';
 import { requireCourseOwner } from '../access/course-access.ts';
 import type { Session } from '../accounts/sessions.ts';
+import type { AttemptSummaryRow } from './columns.ts';
 import {
   type AttemptFilter,
-  type AttemptSummaryRow,
   countIncorrectAnswers,
   isCourseStudent,
   selectAttempts,
@@ -48,8 +48,7 @@ export async function getScoreSeries(pool: Pool, filter: AttemptFilter): Promise
 
 export async function getProgress(pool: Pool, userId: string): Promise<Progress> {
   const courses = await selectCourseProgress(pool, userId);
-  const courseIds = courses.map((course) => course.id);
-  const recentAttempts = await selectRecentAttempts(pool, userId, courseIds, RECENT_SCORE_COUNT);
+  const recentAttempts = await selectRecentAttempts(pool, userId, RECENT_SCORE_COUNT);
   const incorrectCounts = await countIncorrectAnswers(pool, userId);
   return {
     items: courses.map((course) => ({

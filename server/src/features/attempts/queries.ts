@@ -8,12 +8,15 @@ import {
 } from '../../database/query.ts';
 import { buildAccessSql, type CourseAccess } from '../access/course-access.ts';
 import type { Session } from '../accounts/sessions.ts';
-import { ATTEMPT_SUMMARY_COLUMNS_SQL, type AttemptSummaryRow } from './history-queries.ts';
-import type { GradedQuestion } from './schemas.ts';
+import {
+  ATTEMPT_SUMMARY_COLUMNS_SQL,
+  type AttemptSummaryRow,
+  QUESTION_COLUMNS_SQL,
+  type QuestionRow,
+} from './columns.ts';
 import type { AttemptTiming } from './timing.ts';
 
-export type Score = [score: number, maxScore: number];
-export type Question = Omit<GradedQuestion, 'chosenIndex'>;
+type Score = [score: number, maxScore: number];
 
 export interface QuizAccess {
   courseId: string;
@@ -65,12 +68,10 @@ export function selectQuiz(
   );
 }
 
-export function selectQuestions(database: Database, revisionId: string): Promise<Question[]> {
+export function selectQuestions(database: Database, revisionId: string): Promise<QuestionRow[]> {
   return queryRows(
     database,
-    `SELECT id, text, image_key AS "imageKey", to_json(options) AS options, marks,
-       correct_index AS "correctIndex", explanation
-     FROM questions WHERE revision_id = $1 ORDER BY position`,
+    `SELECT ${QUESTION_COLUMNS_SQL} FROM questions question WHERE revision_id = $1 ORDER BY position`,
     [revisionId],
   );
 }

@@ -30,6 +30,7 @@ const attemptQuestionSchema = z
     id: storedIdSchema,
     text: z.string().nullable(),
     imageKey: storedIdSchema.nullable(),
+    imageAspectRatio: z.number().nullable().meta({ description: 'Width divided by height' }),
     options: z.array(z.string()),
     marks: z.int(),
   })

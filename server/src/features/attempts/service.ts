@@ -5,12 +5,12 @@ import { ApiError, createNotFoundError } from '../../http/errors.ts';
 import { calculatePercentage } from '../../lib/percentage.ts';
 import { assertAccess, hasAccess, isCourseVisible } from '../access/course-access.ts';
 import type { Session } from '../accounts/sessions.ts';
+import type { QuestionRow } from './columns.ts';
 import { calculateMaxScore, findAnswerError, gradeAnswers } from './grading.ts';
 import {
   type AttemptRow,
   insertOpenAttempt,
   lockSubmissionTarget,
-  type Question,
   type QuizAccess,
   selectQuestions,
   selectQuiz,
@@ -31,7 +31,7 @@ function assertQuizAccess(quiz: QuizAccess | undefined, quizId: string): asserts
   assertAccess(quiz.access, quiz.courseId);
 }
 
-function buildResult(attempt: AttemptRow, questions: Question[]): AttemptResult {
+function buildResult(attempt: AttemptRow, questions: QuestionRow[]): AttemptResult {
   const percentage = calculatePercentage(attempt.score, attempt.maxScore);
   const bestOtherPercentage = attempt.bestOtherScore
     ? calculatePercentage(...attempt.bestOtherScore)
