@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 import { quizDrafts } from '@/lib/builder/drafts';
 import { getRequests, mockRoute } from '../support/mock-api';
 import { killApp, renderApp } from '../support/render-app';
@@ -19,6 +20,13 @@ beforeEach(async () => {
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** An action runs once its sheet is dismissed, which only the native iOS modal reports. */
+async function chooseAction(name) {
+  const sheet = screen.UNSAFE_getAllByType(Modal).find((modal) => modal.props.visible);
+  await pressButton(name);
+  if (Platform.OS === 'ios') fireEvent(sheet, 'dismiss');
 }
 
 async function typeText(label, text) {
@@ -120,6 +128,18 @@ describe('editing', () => {
     await pressButton('Delete');
     await pressButton('Save changes');
     expect(await waitForSavedQuestions()).toMatchObject([{ id: 'question-2' }]);
+  });
+
+  test('deleting the quiz also removes its draft', async () => {
+    mockRoute('DELETE /quizzes/quiz-1', undefined);
+    await renderApp(EDIT_PATH);
+    await typeText('Quiz title', 'Edited');
+    await waitForDraftCount(1);
+    await pressButton('Quiz options');
+    await chooseAction('Delete the quiz');
+    await pressButton('Delete');
+    await waitForDraftCount(0);
+    expect(getRequests('DELETE /quizzes/quiz-1')).toHaveLength(1);
   });
 
   test('a quiz of 200 questions renders only the first rows', async () => {
