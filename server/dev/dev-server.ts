@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 import pretty from 'pino-pretty';
 import type { Environment } from '../src/config.ts';
+import { createLogger } from '../src/logger.ts';
 import { type RunningServer, startServer } from '../src/server.ts';
 import { createDatabaseIfMissing } from './databases.ts';
 import { keepExistingData, loadDemoDataOnce } from './demo/load.ts';
@@ -20,7 +21,7 @@ export async function startDevServer(environment: Environment): Promise<RunningS
   await createDatabaseIfMissing(config.DATABASE_URL);
   const server = await startServer({
     config,
-    logger: pino({ level: config.LOG_LEVEL }, logStream),
+    logger: createLogger(config.LOG_LEVEL, logStream),
     codeSender,
     pushSender: new FakePushSender(devLogger),
     middleware: createDevRouter(codeSender),

@@ -8,6 +8,7 @@ export const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: positiveIntegerSchema.min(4).default(12),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  LISTEN_ADDRESS: z.union([z.ipv4(), z.ipv6()], 'must be an IP address').optional(),
   MEDIA_DIRECTORY: z
     .string()
     .min(1)
@@ -18,6 +19,7 @@ export const configSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   SENDS_PER_ADDRESS_PER_HOUR: positiveIntegerSchema.default(300),
   JOB_HEARTBEAT_TIMEOUT_SEC: positiveIntegerSchema.default(120),
+  SHUTDOWN_TIMEOUT_SEC: positiveIntegerSchema.max(3600).default(20),
 });
 
 export type Config = z.output<typeof configSchema>;
@@ -28,11 +30,13 @@ export function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
   environment: Environment,
 ): z.output<Schema> {
-  const result = schema.safeParse(environment);
+  // An empty variable counts as unset. Otherwise `PORT=` would be coerced to 0.
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables);
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => {
     const name = String(issue.path[0]);
-    return `  ${name}: ${environment[name] === undefined ? 'is not set' : issue.message}`;
+    return `  ${name}: ${variables[name] === undefined ? 'is not set' : issue.message}`;
   });
   throw new StartupError(
     `Invalid configuration. Set these in the environment or in server/.env:\n${lines.join('\n')}`,

@@ -1,21 +1,17 @@
-import { execFile } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
+import { setTimeout } from 'node:timers/promises';
+import type { Server as HttpServer } from 'node:http';
 import type { RequestHandler } from 'express';
 import { createApp } from './app.ts';
 import type { Context } from './context.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { createPool } from './database/pool.ts';
 import { features, jobs } from './features/index.ts';
-import { startWorker } from './jobs/worker.ts';
+import { createHttpServer, startListening } from './http/http-server.ts';
+import { groupJobs, startWorker, type Worker } from './jobs/worker.ts';
+import { assertFfmpegInstalled, prepareMediaDirectory } from './prerequisites.ts';
 import { createSocketServer } from './realtime/socket-server.ts';
-import { StartupError } from './startup-error.ts';
 
-// Node's default of 5 minutes would cut off a 10 MiB part on an uplink below 35 kB/s.
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 export interface ServerOptions extends Omit<Context, 'pool' | 'io'> {
   middleware?: RequestHandler;
@@ -25,31 +21,34 @@ export interface RunningServer {
   context: Context;
   /** Undefined in a worker process. */
   port: number | undefined;
+  /** Undefined in an API process. */
+  worker: Worker | undefined;
+  /** Refuses new work, and waits up to SHUTDOWN_TIMEOUT_SEC for running requests and jobs. */
   stop(): Promise<void>;
 }
 
-async function assertFfmpegInstalled(): Promise<void> {
-  for (const program of ['ffmpeg', 'ffprobe']) {
-    await promisify(execFile)(program, ['-version']).catch(() => {
-      throw new StartupError(`${program} was not found. Install ffmpeg and add it to PATH.`);
-    });
-  }
-}
-
-async function startApi(context: Context, middleware?: RequestHandler): Promise<number> {
-  const httpServer = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS },
-    createApp(context, middleware),
-  );
+function createApi(context: Context, middleware?: RequestHandler): HttpServer {
+  const httpServer = createHttpServer(createApp(context, middleware));
   context.io.attach(httpServer);
   for (const feature of features) feature.addSocketEvents?.(context);
+  return httpServer;
+}
 
-  const port = context.config.PORT;
-  await once(httpServer.listen(port), 'listening').catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'EADDRINUSE') throw error;
-    throw new StartupError(`Port ${port} is in use. Stop the program that uses it, or set PORT.`);
-  });
-  return (httpServer.address() as AddressInfo).port;
+async function stopServer(context: Context, api?: HttpServer, worker?: Worker): Promise<void> {
+  const { config, io, logger, pool } = context;
+  // `io.close` closes the HTTP server too, and throws if none is attached.
+  const stopped = Promise.all([api ? io.close() : io.sockets.adapter.close(), worker?.stop()])
+    .then(() => pool.end())
+    .then(() => 'stopped');
+  const timedOut = setTimeout(config.SHUTDOWN_TIMEOUT_SEC * 1000, 'timed_out', { ref: false });
+  // A keep-alive connection stays open after its last reply unless it is closed as idle.
+  const idleTimer = setInterval(() => api?.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+
+  const outcome = await Promise.race([stopped, timedOut]).finally(() => clearInterval(idleTimer));
+  if (outcome === 'timed_out') {
+    logger.warn({ timeoutSec: config.SHUTDOWN_TIMEOUT_SEC }, 'Shutdown timed out');
+    api?.closeAllConnections();
+  }
 }
 
 /** Migrates the database, then starts the API, the worker or both, as PROCESS_ROLE says. */
@@ -62,18 +61,15 @@ export async function startServer({
   const runsWorker = config.PROCESS_ROLE !== 'api';
 
   if (runsWorker) await assertFfmpegInstalled();
-  await mkdir(config.MEDIA_DIRECTORY, { recursive: true });
+  await prepareMediaDirectory(config.MEDIA_DIRECTORY);
   await migrateDatabase(config.DATABASE_URL);
 
-  const pool = createPool(config, logger);
+  const jobGroups = runsWorker ? groupJobs(jobs) : [];
+  // The Socket.IO adapter and each job group hold one connection for LISTEN.
+  const pool = createPool(config, logger, { listenerCount: 1 + jobGroups.length });
   const context: Context = { ...options, pool, io: createSocketServer(pool, logger) };
-  const port = runsApi ? await startApi(context, middleware) : undefined;
-  const stopWorker = runsWorker ? await startWorker(context, jobs) : undefined;
-
-  const stop = async (): Promise<void> => {
-    await stopWorker?.();
-    await context.io.close();
-    await pool.end();
-  };
-  return { context, port, stop };
+  const api = runsApi ? createApi(context, middleware) : undefined;
+  const port = api && (await startListening(api, config));
+  const worker = runsWorker ? await startWorker(context, jobGroups) : undefined;
+  return { context, port, worker, stop: () => stopServer(context, api, worker) };
 }

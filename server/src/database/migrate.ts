@@ -9,17 +9,22 @@ const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = await connectToDatabase(databaseUrl);
   try {
+    // Held until the connection closes, so that it covers graphile-worker's migrations too.
+    await client.query("SELECT pg_advisory_lock(hashtext('migrations'))");
     await runner({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
       migrationsTable: 'migrations',
-      advisoryLockMode: 'wait',
+      noLock: true,
       singleTransaction: true,
       log: () => {},
+    });
+    await runMigrations({
+      connectionString: databaseUrl,
+      logger: new WorkerLogger(() => () => {}),
     });
   } finally {
     await client.end();
   }
-  await runMigrations({ connectionString: databaseUrl, logger: new WorkerLogger(() => () => {}) });
 }

@@ -4,11 +4,15 @@ import type { Config } from '../config.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export function createPool(config: Config, logger: Logger): pg.Pool {
+/** `listenerCount` connections are held for LISTEN, so they come on top of DATABASE_POOL_SIZE. */
+export function createPool(config: Config, logger: Logger, { listenerCount = 0 } = {}): pg.Pool {
   const pool = new pg.Pool({
     connectionString: config.DATABASE_URL,
-    max: config.DATABASE_POOL_SIZE,
+    max: config.DATABASE_POOL_SIZE + listenerCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without TCP probes, a LISTEN connection never notices that the database's host has gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     // Compiling a query costs more than any of these short queries saves.
     options: '-c timezone=UTC -c jit=off',
   });

@@ -43,7 +43,8 @@ export function decodeCursor<Schema extends z.ZodType>(
   }
 }
 
-const timeSortKeySchema = z.tuple([inputTimestampSchema, idSchema]);
+// UTC only: an offset could carry the time into the year 10000, which PostgreSQL would refuse.
+const timeSortKeySchema = z.tuple([z.iso.datetime().pipe(inputTimestampSchema), idSchema]);
 const LAST_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 /**

@@ -8,5 +8,7 @@ export interface Job<Payload = never> {
   schedule?: string;
   /** Long jobs run one at a time in their own pool, so they never delay the short ones. */
   isLongRunning?: boolean;
+  /** These jobs have their own slots too, so a hanging service delays no other job. */
+  callsExternalService?: boolean;
   run(context: Context, payload: Payload, helpers: JobHelpers): Promise<void>;
 }

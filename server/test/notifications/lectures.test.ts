@@ -209,7 +209,7 @@ async function recoverLockedFanOut(ageSec) {
      WHERE locked_at IS NULL`,
     [ageSec],
   );
-  await enqueueJob(pool, 'recover_notification_jobs', {});
+  await enqueueJob(pool, 'recover_locked_jobs', {});
   await server.runJobs();
 }
 

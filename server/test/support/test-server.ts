@@ -26,6 +26,7 @@ export async function startTestServer({ environment = {}, ...overrides } = {}) {
     config: parseDevConfig({
       DATABASE_URL: databaseUrl,
       MEDIA_DIRECTORY: mediaDirectory,
+      LISTEN_ADDRESS: '127.0.0.1',
       PORT: '0',
       PROCESS_ROLE: 'api',
       ...environment,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { executeStatement } from '../../database/query.ts';
 import { defineRoute } from '../../http/route.ts';
 import type { Feature } from '../feature.ts';
+import { recoverLockedJobsJob } from './recovery-job.ts';
 
 const getHealthRoute = defineRoute({
   operationId: 'getHealth',
@@ -16,4 +17,4 @@ const getHealthRoute = defineRoute({
   },
 });
 
-export const healthFeature: Feature = { routes: [getHealthRoute] };
+export const healthFeature: Feature = { routes: [getHealthRoute], jobs: [recoverLockedJobsJob] };

@@ -1,4 +1,3 @@
-import { executeStatement } from '../../database/query.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import type { Job } from '../../jobs/job.ts';
 import { emitToUsers } from './events.ts';
@@ -26,25 +25,8 @@ export const emitDeletionJob: Job<{ userIds: string[] }> = {
   },
 };
 
-const deliveryJobs = [createLectureNotificationsJob, emitDeletionJob, sendPushesJob];
-
-/**
- * graphile-worker keeps the locks of a killed worker for 4 hours. A delivery job takes seconds, so
- * a worker that has held one for JOB_HEARTBEAT_TIMEOUT_SEC is dead, and its jobs can run again.
- */
-const recoverJobsJob: Job = {
-  name: 'recover_notification_jobs',
-  schedule: '* * * * *',
-  async run({ pool, config }) {
-    await executeStatement(
-      pool,
-      `SELECT graphile_worker.force_unlock_workers(ARRAY(
-         SELECT locked_by FROM graphile_worker.jobs
-         WHERE task_identifier = ANY ($1) AND locked_at < now() - make_interval(secs => $2)
-       ))`,
-      [deliveryJobs.map((job) => job.name), config.JOB_HEARTBEAT_TIMEOUT_SEC],
-    );
-  },
-};
-
-export const notificationJobs: Job[] = [...deliveryJobs, recoverJobsJob];
+export const notificationJobs: Job[] = [
+  createLectureNotificationsJob,
+  emitDeletionJob,
+  sendPushesJob,
+];

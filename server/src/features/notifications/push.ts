@@ -9,8 +9,7 @@ export const PUSH_TIMEOUT_MS = 10_000;
 const PUSH_BATCH_SIZE = 100;
 // With graphile-worker's exponential backoff, the last attempt is about 3.5 hours after the first.
 const MAX_PUSH_ATTEMPTS = 10;
-// A lower number runs first, and other jobs have 0. So a backlog of pushes starves no other job,
-// and a reply does not wait behind the batches of a lecture.
+// A lower number runs first, so a reply does not wait behind the batches of a lecture.
 const PRIORITY_BY_TYPE = { chat_reply: 1, new_lecture: 2 };
 
 interface PushBatch extends NotificationTarget {
@@ -51,6 +50,7 @@ async function runWithTimeout(send: () => Promise<void>): Promise<void> {
 
 export const sendPushesJob: Job<PushBatch> = {
   name: 'send_pushes',
+  callsExternalService: true,
   async run(context, { type, targetId, userIds }) {
     const { pool, pushSender } = context;
     if (!pushSender) return;
