@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
 import { quizDrafts } from '@/lib/builder/drafts';
 import { getRequests, mockRoute } from '../support/mock-api';
 import { killApp, renderApp } from '../support/render-app';
@@ -20,13 +19,6 @@ beforeEach(async () => {
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-/** An action runs once its sheet is dismissed, which only the native iOS modal reports. */
-async function chooseAction(name) {
-  const sheet = screen.UNSAFE_getAllByType(Modal).find((modal) => modal.props.visible);
-  await pressButton(name);
-  if (Platform.OS === 'ios') fireEvent(sheet, 'dismiss');
 }
 
 async function typeText(label, text) {
@@ -136,7 +128,7 @@ describe('editing', () => {
     await typeText('Quiz title', 'Edited');
     await waitForDraftCount(1);
     await pressButton('Quiz options');
-    await chooseAction('Delete the quiz');
+    await pressButton('Delete the quiz');
     await pressButton('Delete');
     await waitForDraftCount(0);
     expect(getRequests('DELETE /quizzes/quiz-1')).toHaveLength(1);
