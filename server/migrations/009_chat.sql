@@ -19,6 +19,8 @@ CREATE TABLE threads (
     GENERATED ALWAYS AS (coalesce(last_message_at, created_at)) STORED,
   UNIQUE (student_id, course_id)
 );
+-- With both, a page of user_threads is a merge of two index scans instead of a sort.
+CREATE INDEX ON threads (student_id, active_at, id);
 CREATE INDEX ON threads (teacher_id, active_at, id);
 
 -- Each thread twice, once from the side of each participant.
