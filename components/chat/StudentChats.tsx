@@ -4,15 +4,15 @@ import { type ReactNode, useState } from 'react';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { useChatCourses } from '@/hooks/chat/useChatCourses';
 import { useOpenThread } from '@/hooks/chat/useOpenThread';
+import { useEnrolledCourses } from '@/hooks/courses/useOwnCourses';
 import { joinDetails } from '@/lib/format/bidi';
 import { ChatsScreenFrame } from './ChatsScreenFrame';
 import { ThreadList } from './ThreadList';
 
 export function StudentChats(): ReactNode {
   const { t, i18n } = useLingui();
-  const courses = useChatCourses();
+  const courses = useEnrolledCourses();
   const { openThread, isOpening } = useOpenThread();
   const [isChoosingCourse, setIsChoosingCourse] = useState(false);
   const hasCourses = courses.length > 0;

@@ -10,5 +10,5 @@ export function getThreadKey(threadId: string): AppQueryKey {
 /** Navigates to `thread`, whose header and composer then show at once, also offline. */
 export function showThread(thread: Thread): void {
   queryClient.setQueryData(getThreadKey(thread.id), thread);
-  router.push(`/threads/${thread.id}`);
+  router.navigate(`/threads/${thread.id}`);
 }
