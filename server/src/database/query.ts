@@ -5,12 +5,21 @@ export type Database = pg.Pool | pg.PoolClient;
 
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
+const UTC_TIMESTAMP = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)(?:\.(\d{1,3})\d*)?\+00$/;
+
+/** The pool's sessions use UTC, whose timestamps convert without the cost of a Date. */
+function convertToIsoString(timestamp: string): string {
+  const match = UTC_TIMESTAMP.exec(timestamp);
+  if (!match) return parseTimestamp(timestamp).toISOString();
+  const [, date, time, milliseconds = ''] = match;
+  return `${date}T${time}.${milliseconds.padEnd(3, '0')}Z`;
+}
 
 // Rows hold JSON-ready values: bigint and numeric as numbers, timestamps as ISO 8601 strings.
 const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
-types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, convertToIsoString);
 
 const statementNames = new Map<string, string>();
 

@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import express, { type Express, type Request } from 'express';
+import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { authenticateToken, type Session } from '../features/accounts/sessions.ts';
 import { ApiError, parseInput } from './errors.ts';
@@ -23,8 +24,10 @@ async function authenticateRequest(
 
 export function addRoute(app: Express, context: Context, route: Route): void {
   const readJsonBody = promisify(
-    express.json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }),
+    // By default, a body of another Content-Type would be skipped and then pass as `{}`.
+    express.json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES, type: () => true }),
   );
+  const replySchema = route.reply && z.compile(route.reply);
 
   app[route.method](route.path, async (request, response) => {
     // Authentication comes first, so a guest cannot make the server parse a large body.
@@ -41,7 +44,7 @@ export function addRoute(app: Express, context: Context, route: Route): void {
       response,
     });
 
-    if (route.reply) response.status(route.status ?? 200).json(route.reply.parse(result));
+    if (replySchema) response.status(route.status ?? 200).json(replySchema.parse(result));
     else if (!route.rawReplyType) response.status(204).end();
   });
 }
