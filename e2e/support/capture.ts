@@ -5,6 +5,7 @@ import { expect } from '@playwright/test';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const ANIMATION_DURATION_MS = 900;
+const LARGE_FONT_SCALE = 1.3;
 
 /** The language and theme combinations in which every loaded screen is captured. */
 export const VARIANTS = [
@@ -34,7 +35,20 @@ export function translateMessage({ locale }, message) {
   return arabicEntries.find((entry) => entry.message === message)?.translation || message;
 }
 
-/** Saves `screenshots/<name>.<locale>-<theme>[-narrow].png` once the screen has loaded. */
+/** Imitates the phone's font size setting. It also scales the few texts that a phone would cap. */
+function scaleText(page, factor) {
+  return page.locator('[style*="font-size"][style*="IBMPlex"]').evaluateAll((elements, scale) => {
+    for (const { style } of elements) {
+      style.fontSize = `${parseFloat(style.fontSize) * scale}px`;
+      if (style.lineHeight) style.lineHeight = `${parseFloat(style.lineHeight) * scale}px`;
+    }
+  }, factor);
+}
+
+/**
+ * Saves `screenshots/<name>.<locale>-<theme>.png` once the screen has loaded. The narrow variant
+ * saves `…-narrow.png` and, at 130 % font size, `…-narrow-large-text.png`.
+ */
 export async function captureScreen(page, name, variant, { isLoading = false } = {}) {
   await expect(page.locator('#root [role]').first()).toBeAttached();
   if (!isLoading) {
@@ -42,8 +56,17 @@ export async function captureScreen(page, name, variant, { isLoading = false } =
     await expect(page.getByRole('progressbar', { name: loadingLabel })).toHaveCount(0);
   }
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  const suffix = `${variant.locale}-${variant.theme}${variant.viewport ? '-narrow' : ''}`;
-  await page.screenshot({
-    path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.${suffix}.png`),
-  });
+  const basePath = path.join(
+    ROOT_DIRECTORY,
+    'screenshots',
+    `${name}.${variant.locale}-${variant.theme}`,
+  );
+  if (!variant.viewport) {
+    await page.screenshot({ path: `${basePath}.png` });
+    return;
+  }
+  await page.screenshot({ path: `${basePath}-narrow.png` });
+  await scaleText(page, LARGE_FONT_SCALE);
+  await page.screenshot({ path: `${basePath}-narrow-large-text.png` });
+  await scaleText(page, 1 / LARGE_FONT_SCALE);
 }
