@@ -1,10 +1,10 @@
-import { setTimeout } from 'node:timers/promises';
 import type { Server as HttpServer } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
 import type { RequestHandler } from 'express';
 import { createApp } from './app.ts';
 import type { Context } from './context.ts';
 import { migrateDatabase } from './database/migrate.ts';
-import { createPool } from './database/pool.ts';
+import { closePool, createPool } from './database/pool.ts';
 import { features, jobs } from './features/index.ts';
 import { createHttpServer, startListening } from './http/http-server.ts';
 import { groupJobs, startWorker, type Worker } from './jobs/worker.ts';
@@ -38,7 +38,7 @@ async function stopServer(context: Context, api?: HttpServer, worker?: Worker): 
   const { config, io, logger, pool } = context;
   // `io.close` closes the HTTP server too, and throws if none is attached.
   const stopped = Promise.all([api ? io.close() : io.sockets.adapter.close(), worker?.stop()])
-    .then(() => pool.end())
+    .then(() => closePool(pool))
     .then(() => 'stopped');
   const timedOut = setTimeout(config.SHUTDOWN_TIMEOUT_SEC * 1000, 'timed_out', { ref: false });
   // A keep-alive connection stays open after its last reply unless it is closed as idle.

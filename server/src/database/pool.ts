@@ -1,8 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRAIN_CHECK_INTERVAL_MS = 10;
 
 /** `listenerCount` connections are held for LISTEN, so they come on top of DATABASE_POOL_SIZE. */
 export function createPool(config: Config, logger: Logger, { listenerCount = 0 } = {}): pg.Pool {
@@ -23,4 +25,13 @@ export function createPool(config: Config, logger: Logger, { listenerCount = 0 }
   // A checked-out client without an error listener crashes the process when its socket closes.
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
+}
+
+/**
+ * Waits for every statement, then closes the connections. `pool.end` alone drops statements that
+ * still wait for a connection, such as the one with which graphile-worker unlocks its last job.
+ */
+export async function closePool(pool: pg.Pool): Promise<void> {
+  while (pool.waitingCount > 0) await setTimeout(DRAIN_CHECK_INTERVAL_MS);
+  await pool.end();
 }
