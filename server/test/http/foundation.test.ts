@@ -30,3 +30,9 @@ test('an unknown token is refused at the socket handshake', async () => {
     data: { code: 'unauthenticated' },
   });
 });
+
+test('a body that is not JSON is refused, whatever its content type', async () => {
+  const student = await createStudent(server);
+  const response = await student.api.post('/notifications/read').type('form').send('ids=1');
+  expect(response.body.code).toBe('invalid_input');
+});
