@@ -81,6 +81,6 @@ test('a teacher deletes their own reel', async () => {
 
 test("a teacher cannot delete another teacher's reel", async () => {
   const reelId = await createReel(await createTeacher(server));
-  await (await createTeacher(server)).api.delete(`/reels/${reelId}`).expect(404);
+  await (await createTeacher(server)).api.delete(`/reels/${reelId}`).expect(403);
   expect(await listReelIds(server.guest)).toContain(reelId);
 });

@@ -31,7 +31,7 @@ async function guardStorage<Result>(context: Context, operation: Promise<Result>
   }
 }
 
-async function lockOwnTarget(
+export async function lockOwnTarget(
   client: PoolClient,
   userId: string,
   reference: TargetReference,

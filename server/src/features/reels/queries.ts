@@ -54,12 +54,6 @@ export async function insertReel(
   return addStreamUrls(row);
 }
 
-/** Returns false when `teacherId` has no such reel. */
-export async function deleteReel(
-  database: Database,
-  teacherId: string,
-  id: string,
-): Promise<boolean> {
-  const statement = 'DELETE FROM reels WHERE id = $1 AND teacher_id = $2';
-  return (await executeStatement(database, statement, [id, teacherId])) > 0;
+export async function deleteReel(database: Database, id: string): Promise<void> {
+  await executeStatement(database, 'DELETE FROM reels WHERE id = $1', [id]);
 }

@@ -1,10 +1,10 @@
 import { runInTransaction } from '../../database/transaction.ts';
-import { createNotFoundError } from '../../http/errors.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema, idSchema } from '../../http/schemas.ts';
 import { lockActiveUser } from '../accounts/queries.ts';
 import { enqueueMediaDeletion } from '../media/deletion.ts';
+import { lockOwnTarget } from '../media/upload-service.ts';
 import { deleteReel, insertReel, selectReelPage } from './queries.ts';
 import { reelInputSchema, reelSchema } from './schemas.ts';
 
@@ -61,7 +61,8 @@ export const reelRoutes = [
     params: idParamsSchema,
     handler: ({ context, session, params: { id } }) =>
       runInTransaction(context.pool, async (client) => {
-        if (!(await deleteReel(client, session.userId, id))) throw createNotFoundError('Reel', id);
+        await lockOwnTarget(client, session.userId, { targetType: 'reel', targetId: id });
+        await deleteReel(client, id);
         await enqueueMediaDeletion(client, id);
       }),
   }),
