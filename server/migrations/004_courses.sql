@@ -13,6 +13,8 @@ CREATE TABLE courses (
 );
 CREATE INDEX ON courses (teacher_id);
 CREATE INDEX ON courses (created_at, id) WHERE published;
+-- Lets catalogue search match teachers' names without reading the students.
+CREATE INDEX ON users (id) INCLUDE (search_text) WHERE role = 'teacher';
 
 CREATE TABLE lectures (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -7,6 +7,7 @@ CREATE TABLE quizzes (
   -- The question list that a new attempt receives.
   revision_id uuid NOT NULL,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
+  updated_at timestamptz(3) NOT NULL DEFAULT now(),
   deleted_at timestamptz(3)
 );
 CREATE INDEX ON quizzes (course_id, created_at);

@@ -20,6 +20,12 @@ CREATE TABLE attempts (
   is_late boolean,
   UNIQUE (user_id, quiz_id, attempt_number)
 );
-CREATE INDEX ON attempts (user_id, submitted_at, id) WHERE submitted_at IS NOT NULL;
-CREATE INDEX ON attempts (course_id, user_id, submitted_at, id) WHERE submitted_at IS NOT NULL;
-CREATE INDEX ON attempts (quiz_id, attempt_number) WHERE submitted_at IS NOT NULL;
+-- Rows are stored in time order, so those of one student, course or quiz lie on a page each. The
+-- included columns let histories and reports read only the index.
+CREATE INDEX attempts_by_user ON attempts (user_id, submitted_at, id)
+  INCLUDE (course_id, quiz_id, attempt_number, score, max_score, is_late)
+  WHERE submitted_at IS NOT NULL;
+CREATE INDEX attempts_by_course ON attempts (course_id, user_id, submitted_at, id)
+  INCLUDE (attempt_number, score, max_score) WHERE submitted_at IS NOT NULL;
+CREATE INDEX attempts_by_quiz ON attempts (quiz_id, attempt_number)
+  INCLUDE (user_id, score, max_score, is_late) WHERE submitted_at IS NOT NULL;

@@ -21,6 +21,8 @@ CREATE TABLE threads (
 );
 -- With both, a page of user_threads is a merge of two index scans instead of a sort.
 CREATE INDEX ON threads (student_id, active_at, id);
+-- With both sides of user_threads in order, a page of a long list needs no sort.
+CREATE INDEX ON threads (student_id, active_at, id);
 CREATE INDEX ON threads (teacher_id, active_at, id);
 
 -- Each thread twice, once from the side of each participant.

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { expect, test, vi } from 'vitest';
@@ -7,6 +6,8 @@ import { getImagePath } from '../../src/features/images/files.ts';
 import { storeImage } from '../../src/features/images/service.ts';
 import { getVideoKey, resolveKey } from '../../src/features/media/storage.ts';
 import { enqueueJob } from '../../src/jobs/enqueue.ts';
+import { LAST_WRONG, submitAnswers } from '../attempts/support.ts';
+import { openThread, sendMessage } from '../chat/support.ts';
 import {
   addDevice,
   createClass,
@@ -20,7 +21,7 @@ import {
 import { createPng, uploadImage } from '../support/images.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/test-server.ts';
-import { findTablesContaining, requestCode, signIn } from './helpers.ts';
+import { findTablesContaining, requestCode, signIn } from './support.ts';
 
 const server = await startTestServer();
 const { config, pool } = server.context;
@@ -34,19 +35,9 @@ async function deleteTeacher(teacher, course) {
   await deleteAccount(teacher);
 }
 
-async function sendMessage(sender, student, course, content) {
-  const thread = await student.api.post('/threads').send({ courseId: course.id });
-  const socket = await connectSocket(server, sender);
-  const message = { id: randomUUID(), threadId: thread.body.id, ...content };
-  expect(await socket.emitWithAck('message:send', message)).not.toHaveProperty('error');
-}
-
-async function submitAttempt(student, quiz) {
-  const response = await student.api
-    .post(`/quizzes/${quiz.id}/attempts`)
-    .send({ answers: [0, 1, 0] });
-  expect(response.ok).toBe(true);
-  return response.body;
+async function sendInThread(sender, student, course, content) {
+  const thread = await openThread(student, course);
+  await sendMessage(await connectSocket(server, sender), thread, content);
 }
 
 /** Queues `requests` on the user's row lock, so that they reach it in the given order. */
@@ -76,9 +67,9 @@ test.each(['student', 'teacher'])(
     const displayName = `مريم ${role}`;
     const user = users[role];
     await user.api.patch('/me').send({ displayName }).expect(200);
-    await submitAttempt(student, await createQuiz(teacher, course));
-    await sendMessage(student, student, course, { text: `${displayName} ${user.phone}` });
-    await sendMessage(teacher, student, course, { text: `أهلاً ${displayName}` });
+    await submitAnswers(student, await createQuiz(teacher, course), LAST_WRONG);
+    await sendInThread(student, student, course, { text: `${displayName} ${user.phone}` });
+    await sendInThread(teacher, student, course, { text: `أهلاً ${displayName}` });
     await requestCode(server, user.phone);
     expect(await findTablesContaining(server, displayName)).toContain('public.notifications');
 
@@ -94,8 +85,8 @@ test("the job removes the user's chat images from disk, sent, unsent and receive
   const keys = await Promise.all(
     [student, student, teacher].map((user) => uploadImage(user, 'chat')),
   );
-  await sendMessage(student, student, course, { imageKey: keys[0] });
-  await sendMessage(teacher, student, course, { imageKey: keys[2] });
+  await sendInThread(student, student, course, { imageKey: keys[0] });
+  await sendInThread(teacher, student, course, { imageKey: keys[2] });
   const getStoredKeys = () => keys.filter((key) => existsSync(getImagePath(config, key)));
   expect(getStoredKeys()).toEqual(keys);
 
@@ -137,8 +128,8 @@ test('a deleted student leaves the roster and the attempts, and classmates stay'
   const classmate = await createStudent(server, { displayName: 'علي حسن' });
   await enrollStudent(teacher, course, classmate);
   const quiz = await createQuiz(teacher, course);
-  await submitAttempt(student, quiz);
-  await submitAttempt(classmate, quiz);
+  await submitAnswers(student, quiz, LAST_WRONG);
+  await submitAnswers(classmate, quiz, LAST_WRONG);
   await deleteAccount(student);
   const roster = await teacher.api.get(`/courses/${course.id}/students`).expect(200);
   expect(roster.body.items).toMatchObject([{ displayName: 'علي حسن' }]);
@@ -182,7 +173,7 @@ test("a deleted teacher's lecture and reel videos are removed from disk", async 
 
 test("a student's results outlive the teacher's deletion", async () => {
   const { teacher, course, student } = await createClass(server);
-  const attempt = await submitAttempt(student, await createQuiz(teacher, course));
+  const attempt = await submitAnswers(student, await createQuiz(teacher, course), LAST_WRONG);
   await deleteTeacher(teacher, course);
   const result = await student.api.get(`/attempts/${attempt.id}`).expect(200);
   expect(result.body.score).toBe(5);
@@ -206,6 +197,24 @@ test('publishing that races the deletion is refused', async () => {
   const course = await createCourse(server, teacher, { published: false });
   const publish = teacher.api.patch(`/courses/${course.id}`).send({ published: true });
   expect(await raceRequests(teacher, [teacher.api.delete('/me'), publish])).toEqual([204, 401]);
+});
+
+test('an upload that races the deletion is refused, without a deadlock', async () => {
+  const teacher = await createTeacher(server);
+  const course = await createCourse(server, teacher, { published: false });
+  const lecture = await createLecture(server, course, { status: 'uploading' });
+  const upload = teacher.api
+    .post('/uploads')
+    .send({ targetType: 'lecture', targetId: lecture.id, totalBytes: 1 });
+  expect(await raceRequests(teacher, [teacher.api.delete('/me'), upload])).toEqual([204, 401]);
+});
+
+test("a teacher's trial submission that races the deletion is refused, without a deadlock", async () => {
+  const teacher = await createTeacher(server);
+  const course = await createCourse(server, teacher, { published: false });
+  const quiz = await createQuiz(teacher, course);
+  const submission = teacher.api.post(`/quizzes/${quiz.id}/attempts`).send({ answers: [0, 1, 2] });
+  expect(await raceRequests(teacher, [teacher.api.delete('/me'), submission])).toEqual([204, 404]);
 });
 
 test('an image that finishes uploading after the deletion is removed by the hourly job', async () => {

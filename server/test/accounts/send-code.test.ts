@@ -4,7 +4,7 @@ import { phoneSchema } from '../../src/features/accounts/schemas.ts';
 import { enqueueJob } from '../../src/jobs/enqueue.ts';
 import { createStudent, generatePhone } from '../support/factories.ts';
 import { startTestServer } from '../support/test-server.ts';
-import { advanceTime, findTablesContaining, requestCode, sendCode, verifyCode } from './helpers.ts';
+import { advanceTime, findTablesContaining, requestCode, sendCode, verifyCode } from './support.ts';
 
 const SENDS_PER_ADDRESS = 8;
 const server = await startTestServer({

@@ -3,7 +3,7 @@ import { startServer } from '../../src/server.ts';
 import { addDevice, createStudent, generatePhone } from '../support/factories.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/test-server.ts';
-import { findTablesContaining, getMe, signIn } from './helpers.ts';
+import { findTablesContaining, getMe, signIn } from './support.ts';
 
 const server = await startTestServer();
 

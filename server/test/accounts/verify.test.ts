@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { generatePhone } from '../support/factories.ts';
 import { startTestServer } from '../support/test-server.ts';
-import { advanceTime, getMe, requestCode, signIn, verifyCode } from './helpers.ts';
+import { advanceTime, getMe, requestCode, signIn, verifyCode } from './support.ts';
 
 const server = await startTestServer();
 

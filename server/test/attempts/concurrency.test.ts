@@ -1,9 +1,9 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { editQuestion } from '../quizzes/support.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
   ALL_RIGHT,
   createClassWithQuiz,
-  editQuestion,
   getBody,
   LAST_WRONG,
   startAttempt,

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { editQuestion, editQuiz } from '../quizzes/support.ts';
 import { createCourse, createQuiz, enrollStudent } from '../support/factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
@@ -6,8 +7,6 @@ import {
   ALL_WRONG,
   createClassWithQuiz,
   createQuestions,
-  editQuestion,
-  editQuiz,
   getBody,
   LAST_WRONG,
   startAttempt,

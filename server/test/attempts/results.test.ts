@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { editQuiz } from '../quizzes/support.ts';
 import {
   addDevice,
   createCourse,
@@ -13,7 +14,6 @@ import {
   ALL_WRONG,
   createClassWithQuiz,
   createQuestions,
-  editQuiz,
   getBody,
   LAST_WRONG,
   takeQuiz,

@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
+import { editQuestion } from '../quizzes/support.ts';
 import { addDevice, createStudent } from '../support/factories.ts';
 import { uploadImage } from '../support/images.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
   ALL_RIGHT,
   createClassWithQuiz,
-  editQuestion,
   getBody,
   LAST_WRONG,
   sendSubmission,

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { editQuiz } from '../quizzes/support.ts';
 import { addDevice, createQuiz, createStudent, enrollStudent } from '../support/factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
@@ -7,7 +8,6 @@ import {
   ALL_WRONG,
   createClassWithQuiz,
   createQuestions,
-  editQuiz,
   getBody,
   LAST_WRONG,
   sendSubmission,

@@ -35,21 +35,17 @@ export async function submitAttempt(student, quiz, submission) {
   return (await sendSubmission(student, quiz, submission).expect(201)).body;
 }
 
+/** Submits `answers` without starting an attempt, and returns the result. */
+export function submitAnswers(student, quiz, answers) {
+  return submitAttempt(student, quiz, { answers });
+}
+
 /** Starts an attempt, submits `answers` and returns the result. */
 export async function takeQuiz(student, quiz, answers) {
   const { attemptId } = await startAttempt(student, quiz);
   return submitAttempt(student, quiz, { attemptId, answers });
 }
 
-export async function editQuiz(teacher, quiz, changes) {
-  const response = await teacher.api.put(`/quizzes/${quiz.id}`).send({ ...quiz, ...changes });
-  if (response.status !== 200) throw new Error(`Editing the quiz failed: ${response.text}`);
-  return response.body;
-}
-
-export function editQuestion(teacher, quiz, questionIndex, changes) {
-  const questions = quiz.questions.map((question, index) =>
-    index === questionIndex ? { ...question, ...changes } : question,
-  );
-  return editQuiz(teacher, quiz, { questions });
+export function getAttempt(user, attempt) {
+  return getBody(user, `/attempts/${attempt.id}`);
 }

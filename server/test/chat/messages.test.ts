@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { revokeCode } from '../codes/support.ts';
 import { addDevice, createStudent } from '../support/factories.ts';
 import { uploadImage } from '../support/images.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
@@ -10,7 +11,6 @@ import {
   getMessagePage,
   joinThread,
   recordEvents,
-  revokeCode,
   sendMessage,
 } from './support.ts';
 

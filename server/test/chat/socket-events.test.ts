@@ -3,17 +3,11 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { chatSocketEvents } from '../../src/features/chat/socket-events.ts';
 import { disconnectEndedSessions } from '../../src/realtime/ended-sessions.ts';
+import { revokeCode } from '../codes/support.ts';
 import { createStudent } from '../support/factories.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/test-server.ts';
-import {
-  createChat,
-  emitMessage,
-  joinThread,
-  recordEvents,
-  revokeCode,
-  sendMessage,
-} from './support.ts';
+import { createChat, emitMessage, joinThread, recordEvents, sendMessage } from './support.ts';
 
 const server = await startTestServer();
 

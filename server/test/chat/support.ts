@@ -57,7 +57,3 @@ export async function listThreadIds(user, query = {}) {
 export async function getMessagePage(user, thread, query = {}) {
   return (await user.api.get(`/threads/${thread.id}/messages`).query(query).expect(200)).body;
 }
-
-export function revokeCode(teacher, code) {
-  return teacher.api.post(`/codes/${code.id}/revoke`).expect(200);
-}

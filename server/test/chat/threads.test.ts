@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { revokeCode } from '../codes/support.ts';
 import {
   addDevice,
   createClass,
@@ -14,7 +15,6 @@ import {
   listThreadIds,
   markRead,
   openThread,
-  revokeCode,
   sendMessage,
 } from './support.ts';
 
@@ -66,6 +66,13 @@ describe('opening a thread', () => {
     const { course, student } = await createClass(server);
     const { api } = await createTeacher(server);
     await api.post('/threads').send({ courseId: course.id, studentId: student.id }).expect(403);
+  });
+
+  it('gives the teacher the thread of a student whose code was revoked', async () => {
+    const { teacher, course, student, code } = await createClass(server);
+    const thread = await openThread(student, course);
+    await revokeCode(teacher, code);
+    expect((await openThread(teacher, course, student)).id).toBe(thread.id);
   });
 
   it('refuses a teacher who names no student', async () => {

@@ -38,3 +38,7 @@ export async function getAccess(user, course) {
 export function setPublished(teacher, course, published) {
   return teacher.api.patch(`/courses/${course.id}`).send({ published }).expect(200);
 }
+
+export function revokeCode(teacher, code) {
+  return teacher.api.post(`/codes/${code.id}/revoke`).expect(200);
+}

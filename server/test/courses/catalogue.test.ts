@@ -55,6 +55,13 @@ describe('GET /courses', () => {
     expect(listedTitles.sort()).toEqual(titles);
   });
 
+  test('has 20 courses a page by default', async () => {
+    await createCourses(
+      ...Array.from({ length: 21 }, (_, index) => ({ title: `Course ${index}` })),
+    );
+    expect(await listTitles()).toHaveLength(20);
+  });
+
   test.each([{ limit: 101 }, { cursor: 'broken' }, { search: '\0' }, { search: 'a'.repeat(121) }])(
     'refuses the query %j',
     async (query) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { releaseLecture } from '../notifications/helpers.ts';
+import { releaseLecture } from '../notifications/support.ts';
 import { createClass, createStudent } from '../support/factories.ts';
 import { createDeployment } from '../support/processes.ts';
 import { connectSocket } from '../support/sockets.ts';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createEmptyLecture, selectLecture, uploadFile } from '../media/support.ts';
-import { releaseLecture } from '../notifications/helpers.ts';
+import { releaseLecture } from '../notifications/support.ts';
 import { createClass } from '../support/factories.ts';
 import { createDeployment } from '../support/processes.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';

@@ -8,6 +8,7 @@ import {
   enqueueImageDeletion,
 } from '../../src/features/images/deletion.ts';
 import { getImagePath } from '../../src/features/images/files.ts';
+import { MEBIBYTE } from '../../src/lib/bytes.ts';
 import { runJob } from '../media/support.ts';
 import {
   addDevice,
@@ -20,7 +21,6 @@ import { createPng, uploadImage } from '../support/images.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
-const MEBIBYTE = 1024 ** 2;
 
 const postImage = (user, purpose, bytes) =>
   user.api.post(`/images?purpose=${purpose}`).type('image/jpeg').send(bytes);
@@ -90,6 +90,14 @@ describe('limits', () => {
     const refusal = await postImage(teacher, 'cover', await createBytes()).expect(400);
     expect(refusal.body.code).toBe('image_invalid');
     expect(await server.query('SELECT FROM images WHERE owner_id = $1', [teacher.id])).toEqual([]);
+  });
+
+  test('a user uploads at most 600 images an hour', async () => {
+    const student = await createStudent(server);
+    await uploadImage(student, 'chat');
+    await server.query("UPDATE rate_limits SET points = 599 WHERE key LIKE 'image_uploads:%'");
+    await uploadImage(student, 'chat');
+    await postImage(student, 'chat', await createPng()).expect(429);
   });
 
   test.each(['cover', 'question'])('a student cannot upload a %s image', async (purpose) => {

@@ -181,6 +181,16 @@ describe('files that are not a whole video', () => {
   });
 });
 
+test('a lecture of over 8 hours is refused', async () => {
+  const clip = await generateClip({
+    size: '32x32',
+    frameRate: 0.01,
+    durationSec: 8 * 3600 + 100,
+    options: '-an',
+  });
+  expect((await processLecture(clip)).failureReason).toBe('lecture_too_long');
+});
+
 describe('reel length', () => {
   const generateLongClip = (durationSec) =>
     generateClip({ size: '32x32', frameRate: 1, durationSec, options: '-an' });

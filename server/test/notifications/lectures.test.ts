@@ -11,7 +11,7 @@ import {
   getNotifications,
   insertEnrolledStudents,
   releaseLecture,
-} from './helpers.ts';
+} from './support.ts';
 
 const server = await startTestServer({ pushSender: undefined });
 const { pool } = server.context;

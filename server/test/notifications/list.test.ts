@@ -4,7 +4,7 @@ import { UNREAD_LIMIT } from '../../src/features/notifications/service.ts';
 import { addDevice, createClass, createLecture, createStudent } from '../support/factories.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/test-server.ts';
-import { announceLecture, getNotifications, openThread } from './helpers.ts';
+import { announceLecture, getNotifications, prepareReplies } from './support.ts';
 
 const server = await startTestServer();
 
@@ -45,7 +45,7 @@ test('paging with any limit returns each notification once, also when their time
 
 test('the type filter narrows the items but not the unread count', async () => {
   const members = await createNotifiedClass(2);
-  await (await openThread(server, members)).sendReply('Reply');
+  await (await prepareReplies(server, members)).sendReply('Reply');
   expect(await getNotifications(members.student, { type: 'chat_reply' })).toMatchObject({
     items: [{ type: 'chat_reply' }],
     unreadCount: 3,

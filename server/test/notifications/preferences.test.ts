@@ -7,7 +7,7 @@ import {
   enrollStudent,
 } from '../support/factories.ts';
 import { startTestServer } from '../support/test-server.ts';
-import { announceLecture, getNotifications, openThread, setMute } from './helpers.ts';
+import { announceLecture, getNotifications, prepareReplies, setMute } from './support.ts';
 
 const server = await startTestServer();
 
@@ -29,7 +29,7 @@ test('a muted type still fills the list, marked as muted', async () => {
   const members = await createClass(server);
   await setMute(members.student, 'types/new_lecture', true).expect(200);
   await announceLecture(server, members.course);
-  await (await openThread(server, members)).sendReply('Reply');
+  await (await prepareReplies(server, members)).sendReply('Reply');
   expect(await getNotifications(members.student)).toMatchObject({
     unreadCount: 2,
     items: [

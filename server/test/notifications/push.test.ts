@@ -7,10 +7,10 @@ import {
   announceLecture,
   getNotifications,
   insertEnrolledStudents,
-  openThread,
+  prepareReplies,
   releaseLecture,
   setMute,
-} from './helpers.ts';
+} from './support.ts';
 
 const send = vi.fn();
 const server = await startTestServer({ pushSender: { send }, logger: pino({ level: 'silent' }) });
@@ -50,7 +50,7 @@ test('a lecture is pushed once to each student', async () => {
 
 test('each reply is pushed, by a job and not during its request', async () => {
   const members = await createClass(server);
-  const { thread, sendReply } = await openThread(server, members);
+  const { thread, sendReply } = await prepareReplies(server, members);
   await sendReply('First');
   await sendReply('Second');
   expect(send).not.toHaveBeenCalled();
@@ -70,7 +70,7 @@ test('a muted type is not pushed', async () => {
 test('a reply in a muted course is not pushed', async () => {
   const members = await createClass(server);
   await setMute(members.student, `courses/${members.course.id}`, true).expect(200);
-  await (await openThread(server, members)).sendReply('Reply');
+  await (await prepareReplies(server, members)).sendReply('Reply');
   await server.runJobs();
   expect(send).not.toHaveBeenCalled();
 });
@@ -110,7 +110,7 @@ test('a failed push is not retried once its notification is read', async () => {
 
 test('while a sender hangs, replies are acknowledged and listed', async () => {
   const members = await createClass(server);
-  const { sendReply } = await openThread(server, members);
+  const { sendReply } = await prepareReplies(server, members);
   const hangingSend = hangNextSend();
   await sendReply('First');
   const blockedWorker = server.runJobs();
@@ -125,7 +125,7 @@ test('while a sender hangs, replies are acknowledged and listed', async () => {
 
 test('a later job runs before the pushes that are waiting', async () => {
   const members = await createClass(server);
-  const { sendReply } = await openThread(server, members);
+  const { sendReply } = await prepareReplies(server, members);
   await sendReply('Reply');
   await releaseLecture(server, members.course);
   let unreadCountAtFirstPush;

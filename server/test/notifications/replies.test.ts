@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { markRead } from '../chat/support.ts';
 import { addDevice, createClass } from '../support/factories.ts';
 import { uploadImage } from '../support/images.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/test-server.ts';
-import { announceLecture, getNotifications, openThread } from './helpers.ts';
+import { announceLecture, getNotifications, prepareReplies } from './support.ts';
 
 const server = await startTestServer({ pushSender: undefined });
 
 async function createConversation() {
   const members = await createClass(server);
-  return { ...members, ...(await openThread(server, members)) };
+  return { ...members, ...(await prepareReplies(server, members)) };
 }
 
 async function readThread(student, thread, sequence) {
   const socket = await connectSocket(server, student);
-  await socket.emitWithAck('message:read', { threadId: thread.id, sequence });
+  await markRead(socket, thread, sequence);
 }
 
 test('replies in one thread share a notification with their count and the latest preview', async () => {
@@ -89,6 +90,16 @@ test('three replies and one lecture count 2, and 1 on every device once the thre
   const event = waitForEvent(otherSocket, 'notification:read');
   await readThread(student, thread, 3);
   expect(await event).toEqual({ unreadCount: 1 });
+});
+
+test('the notification stays unread until the student has read the latest reply', async () => {
+  const { student, thread, sendReply } = await createConversation();
+  for (const text of ['First', 'Second']) await sendReply(text);
+
+  await readThread(student, thread, 1);
+  expect((await getNotifications(student)).unreadCount).toBe(1);
+  await readThread(student, thread, 2);
+  expect((await getNotifications(student)).unreadCount).toBe(0);
 });
 
 test('a reply after the thread was read starts a new notification', async () => {

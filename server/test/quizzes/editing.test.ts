@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { getAttempt, submitAnswers } from '../attempts/support.ts';
 import { createClass, createCourse, createQuiz, createTeacher } from '../support/factories.ts';
 import { uploadImage } from '../support/images.ts';
 import { startTestServer } from '../support/test-server.ts';
-import { editQuestion, getAttempt, replaceQuiz, submitAnswers } from './support.ts';
+import { editQuestion, replaceQuiz } from './support.ts';
 
 const server = await startTestServer();
 const { teacher, course, student } = await createClass(server);

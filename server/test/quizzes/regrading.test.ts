@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { gradeAnswers } from '../../src/features/attempts/grading.ts';
+import { getAttempt, startAttempt, submitAnswers, submitAttempt } from '../attempts/support.ts';
 import { createClass, createQuiz } from '../support/factories.ts';
 import { startTestServer } from '../support/test-server.ts';
-import { editQuestion, getAttempt, replaceQuiz, startAttempt, submitAnswers } from './support.ts';
+import { editQuestion, replaceQuiz } from './support.ts';
 
 const server = await startTestServer();
 const { teacher, course, student } = await createClass(server);
@@ -67,10 +68,10 @@ test('a correction awards the marks that the attempt started with', async () => 
 
 test('an open attempt on an older revision is graded with the corrected key', async () => {
   const quiz = await createQuiz(teacher, course);
-  const attemptId = await startAttempt(student, quiz);
+  const { attemptId } = await startAttempt(student, quiz);
   const fixed = await editQuestion(teacher, quiz, 2, { text: 'نص مصحّح' });
   await editQuestion(teacher, fixed, 2, { correctIndex: 0 });
-  expect((await submitAnswers(student, quiz, [0, 1, 0], attemptId)).score).toBe(10);
+  expect((await submitAttempt(student, quiz, { attemptId, answers: [0, 1, 0] })).score).toBe(10);
 });
 
 test.each([

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { calculateDistribution } from '../../src/features/reports/statistics.ts';
-import { editQuestion, replaceQuiz, startAttempt, submitAnswers } from '../quizzes/support.ts';
+import { startAttempt, submitAnswers } from '../attempts/support.ts';
+import { editQuestion, replaceQuiz } from '../quizzes/support.ts';
 import { createQuiz, createTeacher } from '../support/factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createRoster, getCsvLines, getNames } from './support.ts';

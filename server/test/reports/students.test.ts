@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { startAttempt, submitAnswers } from '../quizzes/support.ts';
+import { startAttempt, submitAnswers } from '../attempts/support.ts';
 import {
   createCourse,
   createLecture,

@@ -8,6 +8,13 @@ export const courseAccessSchema = z
   .meta({ id: 'CourseAccess' });
 export type CourseAccess = z.output<typeof courseAccessSchema>;
 
+/** A SQL condition: the user has redeemed a code of the course, even one that is now revoked. */
+export function buildHasRedeemedSql(userIdSql: string, courseIdSql: string): string {
+  return `EXISTS (
+    SELECT FROM subscription_codes
+    WHERE redeemed_by = ${userIdSql} AND subscription_codes.course_id = ${courseIdSql})`;
+}
+
 /**
  * The one access check, as a SQL expression that yields a CourseAccess. It reads the row aliased
  * `course`. The arguments are SQL expressions, such as '$2', and are NULL for a guest.
@@ -24,10 +31,7 @@ export function buildAccessSql(userIdSql: string, installIdSql: string): string 
       SELECT FROM enrollments
       WHERE enrollments.user_id = ${userIdSql} AND enrollments.course_id = course.id
     ) THEN 'device_not_bound'
-    WHEN EXISTS (
-      SELECT FROM subscription_codes
-      WHERE redeemed_by = ${userIdSql} AND subscription_codes.course_id = course.id
-    ) THEN 'access_revoked'
+    WHEN ${buildHasRedeemedSql(userIdSql, 'course.id')} THEN 'access_revoked'
     ELSE 'not_enrolled'
   END`;
 }

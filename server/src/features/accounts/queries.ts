@@ -3,7 +3,7 @@ import { type Database, queryOptionalRow, queryRow } from '../../database/query.
 import { ApiError } from '../../http/errors.ts';
 import type { ProfileChanges, User } from './schemas.ts';
 
-const USER_COLUMNS = `id, phone, display_name AS "displayName", role,
+const USER_COLUMNS_SQL = `id, phone, display_name AS "displayName", role,
   teacher_status AS "teacherStatus", locale, theme, created_at AS "createdAt"`;
 
 /** A request can be authenticated just before its user is deleted, and run just after. */
@@ -15,7 +15,7 @@ function requireActiveUser<Row>(row: Row | undefined, userId: string): Row {
 export async function selectUserById(database: Database, userId: string): Promise<User> {
   const user = await queryOptionalRow<User>(
     database,
-    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 AND deleted_at IS NULL`,
+    `SELECT ${USER_COLUMNS_SQL} FROM users WHERE id = $1 AND deleted_at IS NULL`,
     [userId],
   );
   return requireActiveUser(user, userId);
@@ -38,7 +38,7 @@ export async function lockActiveUser(client: PoolClient, userId: string): Promis
 export async function lockUserForDeletion(client: PoolClient, userId: string): Promise<User> {
   const user = await queryOptionalRow<User>(
     client,
-    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 AND deleted_at IS NULL FOR UPDATE`,
+    `SELECT ${USER_COLUMNS_SQL} FROM users WHERE id = $1 AND deleted_at IS NULL FOR UPDATE`,
     [userId],
   );
   return requireActiveUser(user, userId);
@@ -53,7 +53,7 @@ export function upsertUser(
     client,
     `INSERT INTO users (phone, locale, theme) VALUES ($1, coalesce($2, 'ar'), coalesce($3, 'system'))
      ON CONFLICT (phone) DO UPDATE SET locale = users.locale
-     RETURNING ${USER_COLUMNS}`,
+     RETURNING ${USER_COLUMNS_SQL}`,
     [phone, locale, theme],
   );
 }
@@ -75,7 +75,7 @@ export async function updateUser(
          ELSE 'none'
        END
      WHERE id = $1 AND deleted_at IS NULL
-     RETURNING ${USER_COLUMNS}`,
+     RETURNING ${USER_COLUMNS_SQL}`,
     [userId, changes.displayName, changes.locale, changes.theme, changes.requestTeacherRole],
   );
   return requireActiveUser(user, userId);

@@ -3,7 +3,7 @@ import type { Config } from '../../config.ts';
 import { type Database, executeStatement, queryOptionalRow } from '../../database/query.ts';
 import { signText } from '../../lib/signature.ts';
 
-export const CODE_LIFETIME_SEC = 600;
+const CODE_LIFETIME_SEC = 600;
 
 export function generateSignInCode(): string {
   return String(randomInt(1_000_000)).padStart(6, '0');

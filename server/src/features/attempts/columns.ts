@@ -1,3 +1,4 @@
+import { buildAspectRatioSql } from '../images/columns.ts';
 import type { AttemptSummary, GradedQuestion } from './schemas.ts';
 
 export type AttemptSummaryRow = Omit<AttemptSummary, 'percentage'>;
@@ -12,6 +13,6 @@ export type QuestionRow = Omit<GradedQuestion, 'chosenIndex'>;
 
 /** The columns of a QuestionRow, from the row aliased `question`. JSON parses faster than text[]. */
 export const QUESTION_COLUMNS_SQL = `question.id, question.text, question.image_key AS "imageKey",
-  (SELECT width::float8 / height FROM images WHERE key = question.image_key) AS "imageAspectRatio",
+  ${buildAspectRatioSql('question.image_key')} AS "imageAspectRatio",
   to_json(question.options) AS options, question.marks, question.correct_index AS "correctIndex",
   question.explanation`;

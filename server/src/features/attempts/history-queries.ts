@@ -1,5 +1,7 @@
 import { type Database, queryOptionalRow, queryRow, queryRows } from '../../database/query.ts';
 import { AVERAGE_PERCENTAGE_SQL } from '../../lib/percentage.ts';
+import { buildHasRedeemedSql } from '../access/course-access.ts';
+import { TEACHER_JOIN_SQL } from '../courses/columns.ts';
 import {
   ATTEMPT_SUMMARY_COLUMNS_SQL,
   type AttemptSummaryRow,
@@ -83,20 +85,23 @@ export function selectCourseProgress(
        SELECT course_id, count(*) AS attempt_count, max(submitted_at) AS last_submitted_at,
          ${AVERAGE_PERCENTAGE_SQL} AS average_percentage
        FROM attempts attempt WHERE user_id = $1 AND submitted_at IS NOT NULL GROUP BY course_id
+     ), completion AS (
+       SELECT lecture.course_id, count(*) AS lecture_count
+       FROM lecture_progress progress JOIN lectures lecture ON lecture.id = progress.lecture_id
+       WHERE progress.user_id = $1 AND progress.completed AND lecture.status = 'ready'
+       GROUP BY lecture.course_id
      )
      SELECT course.id, course.title, coalesce(results.attempt_count, 0) AS "attemptCount",
-       results.average_percentage AS "averagePercentage", completion.*
-     FROM (SELECT course_id FROM results UNION SELECT course_id FROM enrollments WHERE user_id = $1) own
-     JOIN courses course ON course.id = own.course_id
-     JOIN users teacher ON teacher.id = course.teacher_id AND teacher.deleted_at IS NULL
+       results.average_percentage AS "averagePercentage",
+       coalesce(completion.lecture_count, 0) AS "completedLectureCount",
+       (SELECT count(*) FROM lectures WHERE course_id = course.id AND status = 'ready')
+         AS "lectureCount"
+     FROM courses course
+     ${TEACHER_JOIN_SQL}
      LEFT JOIN results ON results.course_id = course.id
-     CROSS JOIN LATERAL (
-       SELECT count(*) AS "lectureCount",
-         count(*) FILTER (WHERE progress.completed) AS "completedLectureCount"
-       FROM lectures lecture
-       LEFT JOIN lecture_progress progress ON progress.lecture_id = lecture.id AND progress.user_id = $1
-       WHERE lecture.course_id = course.id AND lecture.status = 'ready'
-     ) completion
+     LEFT JOIN completion ON completion.course_id = course.id
+     WHERE course.id = ANY (ARRAY(
+       SELECT course_id FROM results UNION ALL SELECT course_id FROM enrollments WHERE user_id = $1))
      ORDER BY results.last_submitted_at DESC NULLS LAST, course.title, course.id`,
     [userId],
   );
@@ -116,7 +121,7 @@ const WITH_INCORRECT_ANSWERS_SQL = `
     ) attempt
     JOIN quizzes quiz ON quiz.id = attempt.quiz_id AND quiz.published AND quiz.deleted_at IS NULL
     JOIN courses course ON course.id = quiz.course_id
-    JOIN users teacher ON teacher.id = course.teacher_id AND teacher.deleted_at IS NULL
+    ${TEACHER_JOIN_SQL}
   ), incorrect AS (
     SELECT latest.*, seen.id, latest.answers[seen.position] AS chosen_index
     FROM latest
@@ -144,11 +149,14 @@ export function selectIncorrectAnswers(
      SELECT ${QUESTION_COLUMNS_SQL},
        incorrect.chosen_index AS "chosenIndex", incorrect.submitted_at AS "submittedAt",
        incorrect.quiz_id AS "quizId", incorrect.quiz_title AS "quizTitle"
-     FROM incorrect JOIN questions question
+     FROM (
+       SELECT * FROM incorrect
+       WHERE ($2::uuid IS NULL OR course_id = $2) AND (submitted_at, id) < ($3, $4)
+       ORDER BY submitted_at DESC, id DESC LIMIT $5
+     ) incorrect
+     JOIN questions question
        ON question.id = incorrect.id AND question.revision_id = incorrect.current_revision_id
-     WHERE ($2::uuid IS NULL OR incorrect.course_id = $2)
-       AND (incorrect.submitted_at, incorrect.id) < ($3, $4)
-     ORDER BY incorrect.submitted_at DESC, incorrect.id DESC LIMIT $5`,
+     ORDER BY incorrect.submitted_at DESC, incorrect.id DESC`,
     [userId, courseId, ...cursor, limit],
   );
 }
@@ -176,7 +184,7 @@ export async function isCourseStudent(
   const row = await queryOptionalRow(
     database,
     `SELECT FROM users WHERE id = $2 AND deleted_at IS NULL
-       AND EXISTS (SELECT FROM subscription_codes WHERE redeemed_by = $2 AND course_id = $1)`,
+       AND ${buildHasRedeemedSql('$2', '$1')}`,
     [courseId, userId],
   );
   return row !== undefined;

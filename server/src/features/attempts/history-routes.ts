@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
-import { idParamsSchema, idSchema } from '../../http/schemas.ts';
+import { idSchema } from '../../http/schemas.ts';
+import { studentParamsSchema } from '../reports/schemas.ts';
 import {
   getProgress,
   getScoreSeries,
@@ -18,7 +19,6 @@ import {
 } from './schemas.ts';
 
 const filterShape = { courseId: idSchema.optional(), quizId: idSchema.optional() };
-const studentParamsSchema = idParamsSchema.extend({ studentId: idSchema });
 
 export const historyRoutes = [
   defineRoute({

@@ -87,7 +87,7 @@ export async function requireOwnStudent(
   studentId: string,
 ): Promise<void> {
   await requireCourseOwner(pool, session, courseId);
-  if (studentId === session.userId || !(await isCourseStudent(pool, courseId, studentId))) {
+  if (!(await isCourseStudent(pool, courseId, studentId))) {
     throw createNotFoundError('Student', studentId);
   }
 }

@@ -1,11 +1,5 @@
 import type { PoolClient } from 'pg';
-import {
-  type Database,
-  executeStatement,
-  queryOptionalRow,
-  queryRow,
-  queryRows,
-} from '../../database/query.ts';
+import { type Database, queryOptionalRow, queryRow, queryRows } from '../../database/query.ts';
 import { buildAccessSql, type CourseAccess } from '../access/course-access.ts';
 import type { Session } from '../accounts/sessions.ts';
 import {
@@ -98,9 +92,9 @@ export interface SubmissionTarget extends QuizAccess, AttemptTiming {
 }
 
 /**
- * Locks the quiz row against a correction of the answer key, and the user's row so that their
- * submissions get consecutive attempt numbers. The statement's snapshot predates any wait for those
- * locks, so it reads only the columns of the attempt that never change.
+ * Locks the user's row so that their submissions get consecutive attempt numbers, and then the quiz
+ * row against a correction of the answer key; account deletion uses the same order. The statement's
+ * snapshot predates any wait for those locks, so it reads only the attempt's constant columns.
  */
 export function lockSubmissionTarget(
   client: PoolClient,
@@ -120,53 +114,8 @@ export function lockSubmissionTarget(
      JOIN users ON users.id = $2
      LEFT JOIN attempts attempt ON attempt.id = $4 AND attempt.user_id = $2 AND attempt.quiz_id = $1
      WHERE quiz.id = $1
-     FOR SHARE OF quiz FOR NO KEY UPDATE OF users`,
+     FOR NO KEY UPDATE OF users FOR SHARE OF quiz`,
     [quizId, session.userId, session.installId, attemptId],
-  );
-}
-
-interface GradedSubmission {
-  id: string;
-  userId: string;
-  courseId: string;
-  quizId: string;
-  revisionId: string;
-  timeLimitSec: number | null;
-  answers: (number | null)[];
-  score: number;
-  maxScore: number;
-  elapsedSec: number | null;
-  isLate: boolean;
-}
-
-/** Completes the open attempt, or inserts one. An attempt that is already submitted is unchanged. */
-export async function upsertSubmission(
-  client: PoolClient,
-  submission: GradedSubmission,
-): Promise<void> {
-  await executeStatement(
-    client,
-    `INSERT INTO attempts (id, user_id, course_id, quiz_id, revision_id, time_limit_sec, answers,
-       score, max_score, elapsed_sec, is_late, submitted_at, attempt_number)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, clock_timestamp(),
-       (SELECT coalesce(max(attempt_number), 0) + 1 FROM attempts WHERE user_id = $2 AND quiz_id = $4))
-     ON CONFLICT (id) DO UPDATE
-     SET answers = $7, score = $8, max_score = $9, elapsed_sec = $10, is_late = $11,
-       submitted_at = excluded.submitted_at, attempt_number = excluded.attempt_number
-     WHERE attempts.submitted_at IS NULL`,
-    [
-      submission.id,
-      submission.userId,
-      submission.courseId,
-      submission.quizId,
-      submission.revisionId,
-      submission.timeLimitSec,
-      submission.answers,
-      submission.score,
-      submission.maxScore,
-      submission.elapsedSec,
-      submission.isLate,
-    ],
   );
 }
 
@@ -185,6 +134,24 @@ export interface AttemptRow extends AttemptSummaryRow {
 const SAME_STUDENT_AND_QUIZ_SQL =
   'other.user_id = attempt.user_id AND other.quiz_id = attempt.quiz_id';
 
+/** Selects an AttemptRow for each row of `tableName`, which has the columns of `attempts`. */
+function buildAttemptSql(tableName: string): string {
+  return `SELECT ${ATTEMPT_SUMMARY_COLUMNS_SQL}, attempt.revision_id AS "revisionId", attempt.answers,
+       student.id AS "studentId", student.display_name AS "studentName",
+       attempt.elapsed_sec AS "elapsedSec", attempt.original_score AS "originalScore",
+       quiz.published AND quiz.deleted_at IS NULL AND teacher.deleted_at IS NULL
+         AS "isQuizAvailable",
+       (SELECT ARRAY[other.score, other.max_score] FROM attempts other
+        WHERE ${SAME_STUDENT_AND_QUIZ_SQL} AND other.attempt_number = attempt.attempt_number - 1)
+         AS "previousScore",
+       ${buildBestScoreSql(`${SAME_STUDENT_AND_QUIZ_SQL} AND other.id <> attempt.id`)} AS "bestOtherScore"
+     FROM ${tableName} attempt
+     JOIN quizzes quiz ON quiz.id = attempt.quiz_id
+     JOIN courses course ON course.id = attempt.course_id
+     JOIN users teacher ON teacher.id = course.teacher_id
+     JOIN users student ON student.id = attempt.user_id AND student.deleted_at IS NULL`;
+}
+
 /** A submitted attempt, if `readerId` is its student or the teacher of its course. */
 export function selectSubmittedAttempt(
   database: Database,
@@ -193,22 +160,58 @@ export function selectSubmittedAttempt(
 ): Promise<AttemptRow | undefined> {
   return queryOptionalRow(
     database,
-    `SELECT ${ATTEMPT_SUMMARY_COLUMNS_SQL}, attempt.revision_id AS "revisionId", attempt.answers,
-       student.id AS "studentId", student.display_name AS "studentName",
-       attempt.elapsed_sec AS "elapsedSec", attempt.original_score AS "originalScore",
-       quiz.published AND quiz.deleted_at IS NULL AND teacher.deleted_at IS NULL
-         AS "isQuizAvailable",
-       (SELECT ARRAY[other.score, other.max_score] FROM attempts other
-        WHERE ${SAME_STUDENT_AND_QUIZ_SQL} AND other.attempt_number = attempt.attempt_number - 1)
-         AS "previousScore",
-       ${buildBestScoreSql(`${SAME_STUDENT_AND_QUIZ_SQL} AND other.id <> $1`)} AS "bestOtherScore"
-     FROM attempts attempt
-     JOIN quizzes quiz ON quiz.id = attempt.quiz_id
-     JOIN courses course ON course.id = attempt.course_id
-     JOIN users teacher ON teacher.id = course.teacher_id
-     JOIN users student ON student.id = attempt.user_id AND student.deleted_at IS NULL
+    `${buildAttemptSql('attempts')}
      WHERE attempt.id = $1 AND attempt.submitted_at IS NOT NULL
        AND $2 IN (attempt.user_id, course.teacher_id)`,
     [attemptId, readerId],
+  );
+}
+
+interface GradedSubmission {
+  id: string;
+  userId: string;
+  courseId: string;
+  quizId: string;
+  revisionId: string;
+  timeLimitSec: number | null;
+  answers: (number | null)[];
+  score: number;
+  maxScore: number;
+  elapsedSec: number | null;
+  isLate: boolean;
+}
+
+/** Completes the open attempt, or inserts one. Returns undefined if it was already submitted. */
+export function upsertSubmission(
+  client: PoolClient,
+  submission: GradedSubmission,
+): Promise<AttemptRow | undefined> {
+  return queryOptionalRow(
+    client,
+    `WITH submitted AS (
+       INSERT INTO attempts (id, user_id, course_id, quiz_id, revision_id, time_limit_sec, answers,
+         score, max_score, elapsed_sec, is_late, submitted_at, attempt_number)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, clock_timestamp(),
+         (SELECT coalesce(max(attempt_number), 0) + 1 FROM attempts WHERE user_id = $2 AND quiz_id = $4))
+       ON CONFLICT (id) DO UPDATE
+       SET answers = $7, score = $8, max_score = $9, elapsed_sec = $10, is_late = $11,
+         submitted_at = excluded.submitted_at, attempt_number = excluded.attempt_number
+       WHERE attempts.submitted_at IS NULL
+       RETURNING *
+     )
+     ${buildAttemptSql('submitted')}`,
+    [
+      submission.id,
+      submission.userId,
+      submission.courseId,
+      submission.quizId,
+      submission.revisionId,
+      submission.timeLimitSec,
+      submission.answers,
+      submission.score,
+      submission.maxScore,
+      submission.elapsedSec,
+      submission.isLate,
+    ],
   );
 }

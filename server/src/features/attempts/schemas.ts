@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { createPageSchema } from '../../http/pagination.ts';
 import { idSchema, timestampSchema } from '../../http/schemas.ts';
 import { courseAccessSchema } from '../access/course-access.ts';
-
-const MAX_QUESTION_COUNT = 200;
+import { MAX_QUESTION_COUNT } from '../quizzes/schemas.ts';
 
 // Ids in replies come from uuid columns, so checking their format again would only cost CPU.
 const storedIdSchema = z.string().meta({ format: 'uuid' });

@@ -98,7 +98,7 @@ export function submitAttempt(
     }
 
     const id = attemptId ?? randomUUID();
-    await upsertSubmission(client, {
+    const newAttempt = await upsertSubmission(client, {
       ...target,
       id,
       quizId,
@@ -109,7 +109,7 @@ export function submitAttempt(
       elapsedSec: calculateElapsedSec(target, elapsedSec),
       isLate: isSubmissionLate(target),
     });
-    const attempt = await selectSubmittedAttempt(client, id, session.userId);
+    const attempt = newAttempt ?? (await selectSubmittedAttempt(client, id, session.userId));
     if (!attempt) throw createNotFoundError('Attempt', id);
     return buildResult(attempt, questions);
   });

@@ -1,13 +1,14 @@
 import pg from 'pg';
 import { type Database, queryOptionalRow, queryRows } from '../../database/query.ts';
 import { createNotFoundError } from '../../http/errors.ts';
+import { buildAspectRatioSql, buildImageUrlSql } from '../images/columns.ts';
 import type { Message, MessageInput } from './schemas.ts';
 import { buildActiveUsersSql } from './thread-queries.ts';
 
 const MESSAGE_COLUMNS_SQL = `
   id, thread_id AS "threadId", sequence, sender_id AS "senderId", text, created_at AS "createdAt",
-  image_key AS "imageKey", '/images/' || image_key AS "imageUrl",
-  (SELECT width::float8 / height FROM images WHERE key = image_key) AS "imageAspectRatio"`;
+  image_key AS "imageKey", ${buildImageUrlSql('image_key')} AS "imageUrl",
+  ${buildAspectRatioSql('image_key')} AS "imageAspectRatio"`;
 
 /**
  * Stores a message with the thread's next sequence. The UPDATE holds the thread's row lock until

@@ -110,7 +110,7 @@ export async function sendMessage(
 export async function markMessagesRead(
   context: Context,
   session: Session,
-  { threadId, sequence }: ReadInput,
+  { threadId, sequence = MAX_SEQUENCE }: ReadInput,
 ): Promise<ReadMark> {
   const { userId } = session;
   const thread = await requireMembership(context.pool, session, threadId);

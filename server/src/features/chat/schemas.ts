@@ -97,7 +97,10 @@ export const typingSchema = z
   .meta({ id: 'ChatTyping' });
 
 export const readInputSchema = z
-  .object({ threadId: idSchema, sequence: sequenceSchema })
+  .object({
+    threadId: idSchema,
+    sequence: sequenceSchema.optional().meta({ description: 'Without it, every message is read.' }),
+  })
   .meta({ id: 'ChatReadInput' });
 export type ReadInput = z.output<typeof readInputSchema>;
 

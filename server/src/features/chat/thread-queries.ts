@@ -1,25 +1,25 @@
 import { type Database, queryOptionalRow, queryRow, queryRows } from '../../database/query.ts';
 import { decodeTimeCursor } from '../../http/pagination.ts';
-import { buildAccessSql, type CourseAccess } from '../access/course-access.ts';
+import { buildAccessSql, buildHasRedeemedSql, type CourseAccess } from '../access/course-access.ts';
 import type { Session } from '../accounts/sessions.ts';
 import type { Thread, ThreadQuery } from './schemas.ts';
 
 const PREVIEW_LENGTH = 120;
 
-/** The threads of the user in $1, without those whose other participant deleted their account. */
-const OWN_THREADS_SQL = `
-  user_threads thread
-  JOIN users other_user
-    ON other_user.id = thread.other_user_id AND other_user.deleted_at IS NULL
-    AND thread.user_id = $1
+/** Joins `thread`, and leaves it out if the other participant deleted their account. */
+const THREAD_JOINS_SQL = `
+  JOIN users other_user ON other_user.id = thread.other_user_id AND other_user.deleted_at IS NULL
   JOIN courses course ON course.id = thread.course_id`;
+
+/** The threads of the user in $1. */
+const OWN_THREADS_SQL = `(SELECT * FROM user_threads WHERE user_id = $1) thread ${THREAD_JOINS_SQL}`;
 
 const MEMBERSHIP_COLUMNS_SQL = `
   thread.id, thread.course_id AS "courseId", thread.student_id AS "studentId",
   thread.teacher_id AS "teacherId", ${buildAccessSql('$1', '$2')} AS access`;
 
-const SELECT_THREADS_SQL = `
-  SELECT ${MEMBERSHIP_COLUMNS_SQL},
+const THREAD_COLUMNS_SQL = `
+  ${MEMBERSHIP_COLUMNS_SQL},
     course.title AS "courseTitle", other_user.display_name AS "otherUserName",
     thread.last_message_at AS "lastMessageAt", thread.active_at AS "activeAt",
     thread.read_sequence AS "readSequence", thread.other_read_sequence AS "otherReadSequence",
@@ -30,8 +30,7 @@ const SELECT_THREADS_SQL = `
        'sequence', sequence, 'senderId', sender_id,
        'text', left(text, ${PREVIEW_LENGTH}), 'imageKey', image_key)
      FROM messages WHERE thread_id = thread.id AND sequence = thread.last_sequence
-    ) AS "lastMessage"
-  FROM ${OWN_THREADS_SQL}`;
+    ) AS "lastMessage"`;
 
 /**
  * A condition that is false once either account is deleted. It locks both users before the thread
@@ -71,11 +70,11 @@ export function selectThread(
   session: Session,
   threadId: string,
 ): Promise<Thread | undefined> {
-  return queryOptionalRow(database, `${SELECT_THREADS_SQL} WHERE thread.id = $3`, [
-    session.userId,
-    session.installId,
-    threadId,
-  ]);
+  return queryOptionalRow(
+    database,
+    `SELECT ${THREAD_COLUMNS_SQL} FROM ${OWN_THREADS_SQL} WHERE thread.id = $3`,
+    [session.userId, session.installId, threadId],
+  );
 }
 
 export function selectThreads(
@@ -85,12 +84,16 @@ export function selectThreads(
 ): Promise<(Thread & { activeAt: string })[]> {
   return queryRows(
     database,
-    `${SELECT_THREADS_SQL}
+    // OFFSET 0 orders the threads before the joins, which then stop at the end of the page.
+    `SELECT ${THREAD_COLUMNS_SQL}
+     FROM (
+       SELECT * FROM user_threads WHERE user_id = $1 AND (active_at, id) < ($5, $6)
+       ORDER BY active_at DESC, id DESC OFFSET 0
+     ) thread ${THREAD_JOINS_SQL}
      WHERE (thread.last_sequence > 0 OR thread.opened_by = $1)
-       AND ($3 = '' OR other_user.search_text LIKE build_search_pattern($3)
-         OR course.search_text LIKE build_search_pattern($3))
+       AND ($3 = '' OR other_user.search_text LIKE (SELECT build_search_pattern($3))
+         OR course.search_text LIKE (SELECT build_search_pattern($3)))
        AND ($4 = 'all' OR thread.other_sent_sequence > thread.sent_sequence)
-       AND (thread.active_at, thread.id) < ($5, $6)
      ORDER BY thread.active_at DESC, thread.id DESC
      LIMIT $7`,
     [session.userId, session.installId, search, filter, ...decodeTimeCursor(cursor), limit + 1],
@@ -109,7 +112,7 @@ export function countUnreadThreads(
   );
 }
 
-/** Returns the id of the new or existing thread, or undefined if the student is not enrolled. */
+/** Returns the id of the new or existing thread, or undefined if the student never had a code. */
 export async function upsertThread(
   database: Database,
   thread: { courseId: string; studentId: string; teacherId: string; openedBy: string },
@@ -118,7 +121,7 @@ export async function upsertThread(
     database,
     `INSERT INTO threads (course_id, student_id, teacher_id, opened_by)
      SELECT $1::uuid, $2::uuid, $3::uuid, $4::uuid
-     WHERE EXISTS (SELECT FROM enrollments WHERE course_id = $1 AND user_id = $2)
+     WHERE ${buildHasRedeemedSql('$2', '$1')}
        AND ${buildActiveUsersSql('$2', '$3')}
      ON CONFLICT (student_id, course_id) DO UPDATE SET opened_by = $4
      RETURNING id`,

@@ -1,36 +1,12 @@
-import { formatCsv } from '../../lib/csv.ts';
+import { type CsvColumn, formatLocalDate } from '../exports/csv-export.ts';
 import { formatCode } from './code-text.ts';
 import type { SubscriptionCode } from './schemas.ts';
 
 const LEFT_TO_RIGHT_MARK = '\u200E';
 
-const LABELS = {
-  ar: {
-    headers: [
-      'الرمز',
-      'الحالة',
-      'الطالب',
-      'الأجهزة المرتبطة',
-      'حدّ الأجهزة',
-      'آخر يوم للتفعيل',
-      'تاريخ التفعيل',
-      'تاريخ الإنشاء',
-    ],
-    states: { unused: 'غير مستخدم', active: 'فعّال', expired: 'منتهٍ', revoked: 'ملغى' },
-  },
-  en: {
-    headers: [
-      'Code',
-      'State',
-      'Student',
-      'Devices in use',
-      'Device limit',
-      'Last day to redeem',
-      'Redeemed on',
-      'Created on',
-    ],
-    states: { unused: 'Unused', active: 'Active', expired: 'Expired', revoked: 'Revoked' },
-  },
+const STATE_LABELS = {
+  ar: { unused: 'غير مستخدم', active: 'فعّال', expired: 'منتهٍ', revoked: 'ملغى' },
+  en: { unused: 'Unused', active: 'Active', expired: 'Expired', revoked: 'Revoked' },
 };
 
 /**
@@ -42,24 +18,25 @@ function formatCodeCell(code: string): string {
   return Number.isNaN(Number(text)) ? text : LEFT_TO_RIGHT_MARK + text;
 }
 
-export function formatCodesCsv(
-  codes: SubscriptionCode[],
-  locale: keyof typeof LABELS,
-  utcOffsetMin: number,
-): string {
-  const { headers, states } = LABELS[locale];
-  const formatDate = (time: string | null): string | null =>
-    time && new Date(Date.parse(time) + utcOffsetMin * 60_000).toISOString().slice(0, 10);
-
-  const rows = codes.map((code) => [
-    formatCodeCell(code.code),
-    states[code.state],
-    code.student?.displayName ?? null,
-    code.devices.length,
-    code.maxDevices,
-    formatDate(code.expiresAt),
-    formatDate(code.redeemedAt),
-    formatDate(code.createdAt),
-  ]);
-  return formatCsv([headers, ...rows]);
-}
+export const CODE_CSV_COLUMNS: CsvColumn<SubscriptionCode>[] = [
+  { ar: 'الرمز', en: 'Code', getCell: (row) => formatCodeCell(row.code) },
+  { ar: 'الحالة', en: 'State', getCell: (row, { locale }) => STATE_LABELS[locale][row.state] },
+  { ar: 'الطالب', en: 'Student', getCell: (row) => row.student?.displayName ?? null },
+  { ar: 'الأجهزة المرتبطة', en: 'Devices in use', getCell: (row) => row.devices.length },
+  { ar: 'حدّ الأجهزة', en: 'Device limit', getCell: (row) => row.maxDevices },
+  {
+    ar: 'آخر يوم للتفعيل',
+    en: 'Last day to redeem',
+    getCell: (row, format) => formatLocalDate(row.expiresAt, format),
+  },
+  {
+    ar: 'تاريخ التفعيل',
+    en: 'Redeemed on',
+    getCell: (row, format) => formatLocalDate(row.redeemedAt, format),
+  },
+  {
+    ar: 'تاريخ الإنشاء',
+    en: 'Created on',
+    getCell: (row, format) => formatLocalDate(row.createdAt, format),
+  },
+];

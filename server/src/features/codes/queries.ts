@@ -46,7 +46,7 @@ const NEWEST_FIRST_SQL = 'ORDER BY code.created_at DESC, code.id DESC';
 // Takes the values of `getSearchValues` as $1 to $3.
 const MATCHES_SEARCH_SQL = `code.course_id = $1 AND (
   $2::text IS NULL
-  OR student.search_text LIKE build_search_pattern($2)
+  OR student.search_text LIKE (SELECT build_search_pattern($2))
   OR strpos(code.code, $3) > 0)`;
 
 function getSearchValues(courseId: string, search = ''): (string | null)[] {
@@ -143,13 +143,4 @@ export async function markCodeRevoked(database: Database, id: string): Promise<v
 
 export async function deleteCodeDevices(database: Database, codeId: string): Promise<void> {
   await executeStatement(database, 'DELETE FROM code_devices WHERE code_id = $1', [codeId]);
-}
-
-export async function selectUserLocale(database: Database, userId: string): Promise<'ar' | 'en'> {
-  const user = await queryRow<{ locale: 'ar' | 'en' }>(
-    database,
-    'SELECT locale FROM users WHERE id = $1',
-    [userId],
-  );
-  return user.locale;
 }

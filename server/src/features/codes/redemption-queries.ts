@@ -6,6 +6,7 @@ import {
   queryRows,
 } from '../../database/query.ts';
 import type { Session } from '../accounts/sessions.ts';
+import { buildImageUrlSql } from '../images/columns.ts';
 import type { Redemption } from './schemas.ts';
 
 export interface LockedCode {
@@ -107,7 +108,7 @@ export function selectRedeemedCourse(
 ): Promise<Redemption['course']> {
   return queryRow(
     database,
-    `SELECT id, title, subject, '/images/' || cover_key AS "coverUrl" FROM courses WHERE id = $1`,
+    `SELECT id, title, subject, ${buildImageUrlSql('cover_key')} AS "coverUrl" FROM courses WHERE id = $1`,
     [courseId],
   );
 }

@@ -2,13 +2,9 @@ import { createPage } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { requireCourseOwner } from '../access/course-access.ts';
-import { formatCodesCsv } from './export.ts';
-import {
-  countCodesByState,
-  selectCodePage,
-  selectCourseCodes,
-  selectUserLocale,
-} from './queries.ts';
+import { sendCsvExport } from '../exports/csv-export.ts';
+import { CODE_CSV_COLUMNS } from './export.ts';
+import { countCodesByState, selectCodePage, selectCourseCodes } from './queries.ts';
 import { bindCourseDevice, redeemCode } from './redemption.ts';
 import {
   codeBatchInputSchema,
@@ -67,11 +63,15 @@ export const codeRoutes = [
     params: idParamsSchema,
     query: codeExportQuerySchema,
     rawReplyType: 'text/csv',
-    handler: async ({ context: { pool }, session, params, query, response }) => {
-      await requireCourseOwner(pool, session, params.id);
-      const codes = await selectCourseCodes(pool, params.id, query.batchId);
-      const locale = await selectUserLocale(pool, session.userId);
-      response.attachment('codes.csv').send(formatCodesCsv(codes, locale, query.utcOffsetMin));
+    handler: async ({ context, session, params, query, response }) => {
+      await requireCourseOwner(context.pool, session, params.id);
+      const codes = await selectCourseCodes(context.pool, params.id, query.batchId);
+      await sendCsvExport(
+        { context, session, query, response },
+        'codes.csv',
+        CODE_CSV_COLUMNS,
+        codes,
+      );
     },
   }),
 

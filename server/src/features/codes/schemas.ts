@@ -7,13 +7,13 @@ import {
   searchSchema,
   timestampSchema,
 } from '../../http/schemas.ts';
+import { exportQuerySchema } from '../exports/csv-export.ts';
 
 const MAX_EXPIRY_MS = 100 * 365 * 24 * 3600 * 1000;
 
 const codeStateSchema = z
   .enum(['unused', 'active', 'expired', 'revoked'])
   .meta({ id: 'CodeState' });
-export type CodeState = z.output<typeof codeStateSchema>;
 
 export const codeSchema = z
   .object({
@@ -22,7 +22,7 @@ export const codeSchema = z
     courseId: idSchema,
     batchId: idSchema,
     state: codeStateSchema,
-    maxDevices: z.number(),
+    maxDevices: z.int(),
     expiresAt: timestampSchema.nullable(),
     redeemedAt: timestampSchema.nullable(),
     revokedAt: timestampSchema.nullable(),
@@ -40,11 +40,11 @@ export type SubscriptionCode = z.output<typeof codeSchema>;
 
 const codeCountsSchema = z
   .object({
-    all: z.number(),
-    unused: z.number(),
-    active: z.number(),
-    expired: z.number(),
-    revoked: z.number(),
+    all: z.int(),
+    unused: z.int(),
+    active: z.int(),
+    expired: z.int(),
+    revoked: z.int(),
   })
   .meta({ id: 'CodeCounts' });
 export type CodeCounts = z.output<typeof codeCountsSchema>;
@@ -72,10 +72,7 @@ export const codeListQuerySchema = pageQuerySchema.extend({
 });
 export type CodeListQuery = z.output<typeof codeListQuerySchema>;
 
-export const codeExportQuerySchema = z.object({
-  batchId: idSchema.optional(),
-  utcOffsetMin: z.coerce.number().int().min(-840).max(840).default(0),
-});
+export const codeExportQuerySchema = exportQuerySchema.extend({ batchId: idSchema.optional() });
 
 export const redemptionInputSchema = z.object({ code: createTextSchema(1, 100) });
 

@@ -4,7 +4,7 @@ import { createPage, decodeTimeCursor, type Page, type PageQuery } from '../../h
 import { calculatePercentage } from '../../lib/percentage.ts';
 import { buildAccessSql } from '../access/course-access.ts';
 import type { Session } from '../accounts/sessions.ts';
-import { COURSE_SUMMARY_COLUMNS, TEACHER_JOIN, TEACHER_JSON } from './columns.ts';
+import { COURSE_SUMMARY_COLUMNS_SQL, TEACHER_JOIN_SQL, TEACHER_JSON_SQL } from './columns.ts';
 import type {
   CatalogueQuery,
   CourseSummary,
@@ -21,18 +21,26 @@ function splitSearchWords(search = ''): string[] {
   return (search.match(/\S+/g) ?? []).map((word) => word.replace(DEFINITE_ARTICLE, ''));
 }
 
+const SEARCH_PATTERNS_SQL = 'ARRAY(SELECT build_search_pattern(word) FROM unnest($4::text[]) word)';
+
 export async function listCourses(
   database: Database,
   { search, subject, cursor, limit }: CatalogueQuery,
 ): Promise<Page<CourseSummary>> {
   const courses = await queryRows<CourseSummary>(
     database,
-    `SELECT ${COURSE_SUMMARY_COLUMNS}
-     FROM courses course ${TEACHER_JOIN}
-     WHERE course.published AND (course.created_at, course.id) < ($1, $2)
-       AND ($3 = '' OR course.normalized_subject = (SELECT normalize_search_text($3)))
-       AND concat_ws(' ', course.search_text, teacher.search_text)
-         LIKE ALL (ARRAY(SELECT build_search_pattern(word) FROM unnest($4::text[]) word))
+    // OFFSET 0 orders the courses before the join, so the scan stops at the end of the page. The
+    // first search condition rules most courses out without a lookup of their teacher.
+    `SELECT ${COURSE_SUMMARY_COLUMNS_SQL}
+     FROM (
+       SELECT * FROM courses WHERE published AND (created_at, id) < ($1, $2)
+       ORDER BY created_at DESC, id DESC OFFSET 0
+     ) course ${TEACHER_JOIN_SQL}
+     WHERE ($3 = '' OR course.normalized_subject = (SELECT normalize_search_text($3)))
+       AND (course.search_text LIKE ALL (${SEARCH_PATTERNS_SQL}) OR course.teacher_id IN (
+         SELECT id FROM users
+         WHERE role = 'teacher' AND search_text LIKE ANY (${SEARCH_PATTERNS_SQL})))
+       AND concat_ws(' ', course.search_text, teacher.search_text) LIKE ALL (${SEARCH_PATTERNS_SQL})
      ORDER BY course.created_at DESC, course.id DESC LIMIT $5`,
     [...decodeTimeCursor(cursor), subject ?? '', splitSearchWords(search), limit + 1],
   );
@@ -58,7 +66,7 @@ export async function listEnrolledCourses(
 ): Promise<Page<EnrolledCourse>> {
   const rows = await queryRows<Omit<EnrolledCourse, 'completionPercentage'>>(
     database,
-    `SELECT ${COURSE_SUMMARY_COLUMNS}, enrollment.created_at AS "enrolledAt",
+    `SELECT ${COURSE_SUMMARY_COLUMNS_SQL}, enrollment.created_at AS "enrolledAt",
        ${buildAccessSql('$1', '$2')} AS access,
        (SELECT count(*) FROM lectures lecture
         JOIN lecture_progress progress ON progress.lecture_id = lecture.id AND progress.user_id = $1
@@ -68,7 +76,7 @@ export async function listEnrolledCourses(
        SELECT course_id, min(created_at) AS created_at
        FROM enrollments WHERE user_id = $1 GROUP BY course_id
      ) enrollment
-     JOIN courses course ON course.id = enrollment.course_id ${TEACHER_JOIN}
+     JOIN courses course ON course.id = enrollment.course_id ${TEACHER_JOIN_SQL}
      WHERE (enrollment.created_at, course.id) < ($3, $4)
      ORDER BY enrollment.created_at DESC, course.id DESC LIMIT $5`,
     [session.userId, session.installId, ...decodeTimeCursor(cursor), limit + 1],
@@ -86,14 +94,14 @@ export async function loadTeacherProfile(
 ): Promise<TeacherProfile> {
   const row = await queryOptionalRow<{ teacher: CourseTeacher }>(
     database,
-    `SELECT ${TEACHER_JSON} AS teacher FROM users teacher
+    `SELECT ${TEACHER_JSON_SQL} AS teacher FROM users teacher
      WHERE teacher.id = $1 AND teacher.role = 'teacher' AND teacher.deleted_at IS NULL`,
     [teacherId],
   );
   if (!row) throw createNotFoundError('Teacher', teacherId);
   const courses = await queryRows<CourseSummary>(
     database,
-    `SELECT ${COURSE_SUMMARY_COLUMNS} FROM courses course ${TEACHER_JOIN}
+    `SELECT ${COURSE_SUMMARY_COLUMNS_SQL} FROM courses course ${TEACHER_JOIN_SQL}
      WHERE course.teacher_id = $1 AND course.published
      ORDER BY course.created_at DESC, course.id DESC`,
     [teacherId],

@@ -3,7 +3,7 @@ import { createNotFoundError } from '../../http/errors.ts';
 import { calculatePercentage } from '../../lib/percentage.ts';
 import { buildAccessSql, hasAccess, isCourseVisible } from '../access/course-access.ts';
 import type { Session } from '../accounts/sessions.ts';
-import { COURSE_COLUMNS, TEACHER_JOIN, TEACHER_JSON } from './columns.ts';
+import { COURSE_COLUMNS_SQL, TEACHER_JOIN_SQL, TEACHER_JSON_SQL } from './columns.ts';
 import type { CourseDetail, CourseLecture, CourseQuiz } from './schemas.ts';
 
 type CourseRow = Omit<CourseDetail, 'hasAccess' | 'lectures' | 'quizzes'>;
@@ -77,8 +77,8 @@ export async function loadCourseDetail(
 ): Promise<CourseDetail> {
   const course = await queryOptionalRow<CourseRow>(
     database,
-    `SELECT ${COURSE_COLUMNS}, ${TEACHER_JSON} AS teacher, ${buildAccessSql('$2', '$3')} AS access
-     FROM courses course ${TEACHER_JOIN} WHERE course.id = $1`,
+    `SELECT ${COURSE_COLUMNS_SQL}, ${TEACHER_JSON_SQL} AS teacher, ${buildAccessSql('$2', '$3')} AS access
+     FROM courses course ${TEACHER_JOIN_SQL} WHERE course.id = $1`,
     [courseId, session?.userId, session?.installId],
   );
   if (!course || !isCourseVisible(course)) throw createNotFoundError('Course', courseId);

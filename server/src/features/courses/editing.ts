@@ -1,5 +1,5 @@
-import type { Pool, PoolClient } from 'pg';
-import { queryOptionalRow, queryRow } from '../../database/query.ts';
+import type { Pool } from 'pg';
+import { queryRow } from '../../database/query.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { requireCourseOwner } from '../access/course-access.ts';
 import { lockActiveUser } from '../accounts/queries.ts';
@@ -7,21 +7,8 @@ import type { Session } from '../accounts/sessions.ts';
 import { enqueueImageDeletion } from '../images/deletion.ts';
 import { requireOwnImages } from '../images/service.ts';
 import { releaseLectures } from '../lectures/release.ts';
-import { COURSE_COLUMNS } from './columns.ts';
+import { COURSE_COLUMNS_SQL } from './columns.ts';
 import type { Course, CreateCourseBody, UpdateCourseBody } from './schemas.ts';
-
-async function deleteCoverIfUnused(
-  client: PoolClient,
-  teacherId: string,
-  coverKey: string,
-): Promise<void> {
-  const course = await queryOptionalRow(
-    client,
-    'SELECT FROM courses WHERE teacher_id = $1 AND cover_key = $2 LIMIT 1',
-    [teacherId, coverKey],
-  );
-  if (!course) await enqueueImageDeletion(client, [coverKey]);
-}
 
 export function createCourse(
   pool: Pool,
@@ -34,7 +21,7 @@ export function createCourse(
     return queryRow<Course>(
       client,
       `INSERT INTO courses AS course (teacher_id, title, subject, description, cover_key, published)
-       VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${COURSE_COLUMNS}`,
+       VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${COURSE_COLUMNS_SQL}`,
       [userId, title, subject, description, coverKey, published],
     );
   });
@@ -54,7 +41,7 @@ export function updateCourse(
 
     const previous = await queryRow<Course>(
       client,
-      `SELECT ${COURSE_COLUMNS} FROM courses course WHERE id = $1 FOR NO KEY UPDATE`,
+      `SELECT ${COURSE_COLUMNS_SQL} FROM courses course WHERE id = $1 FOR NO KEY UPDATE`,
       [courseId],
     );
     const { title, subject, description, coverKey, published } = { ...previous, ...changes };
@@ -62,11 +49,13 @@ export function updateCourse(
       client,
       `UPDATE courses course
        SET title = $2, subject = $3, description = $4, cover_key = $5, published = $6
-       WHERE id = $1 RETURNING ${COURSE_COLUMNS}`,
+       WHERE id = $1 RETURNING ${COURSE_COLUMNS_SQL}`,
       [courseId, title, subject, description, coverKey, published],
     );
 
-    if (previous.coverKey) await deleteCoverIfUnused(client, userId, previous.coverKey);
+    if (previous.coverKey && previous.coverKey !== coverKey) {
+      await enqueueImageDeletion(client, [previous.coverKey]);
+    }
     if (changes.published) await releaseLectures(client, courseId);
     return course;
   });

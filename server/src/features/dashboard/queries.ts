@@ -1,4 +1,5 @@
 import { type Database, queryRow, queryRows } from '../../database/query.ts';
+import { buildImageUrlSql } from '../images/columns.ts';
 import type { DashboardCourse, DashboardTotals } from './schemas.ts';
 
 export function selectDashboardCourses(
@@ -7,7 +8,7 @@ export function selectDashboardCourses(
 ): Promise<DashboardCourse[]> {
   return queryRows(
     database,
-    `SELECT course.id, course.title, course.subject, '/images/' || course.cover_key AS "coverUrl",
+    `SELECT course.id, course.title, course.subject, ${buildImageUrlSql('course.cover_key')} AS "coverUrl",
        course.published,
        (SELECT count(*) FROM lectures WHERE course_id = course.id) AS "lectureCount",
        (SELECT count(DISTINCT user_id) FROM enrollments WHERE course_id = course.id)

@@ -6,23 +6,23 @@ import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idSchema } from '../../http/schemas.ts';
 import { sendFile } from '../../http/send-file.ts';
+import { MEBIBYTE } from '../../lib/bytes.ts';
 import { getImagePath } from './files.ts';
 import { canReadImage } from './queries.ts';
 import { type ImagePurpose, imagePurposeSchema, imageSchema } from './schemas.ts';
 import { storeImage } from './service.ts';
 
-const MEGABYTE = 1024 ** 2;
 const MAX_BYTES: Record<ImagePurpose, number> = {
-  cover: 10 * MEGABYTE,
-  question: 10 * MEGABYTE,
-  chat: 2 * MEGABYTE,
+  cover: 10 * MEBIBYTE,
+  question: 10 * MEBIBYTE,
+  chat: 2 * MEBIBYTE,
 };
 const IMAGE_UPLOAD_LIMIT: RateLimit = { name: 'image_uploads', points: 600, durationSec: 3600 };
 
 export const imageRoutes = [
   defineRoute({
     operationId: 'createImage',
-    summary: 'Upload a cover or question image (10 MB, teachers) or a chat image (2 MB)',
+    summary: 'Upload a cover or question image (10 MiB, teachers) or a chat image (2 MiB)',
     method: 'post',
     path: '/images',
     auth: 'user',

@@ -1,6 +1,7 @@
 import type { PoolClient } from 'pg';
 import { queryRows } from '../../database/query.ts';
 import { enqueueJob } from '../../jobs/enqueue.ts';
+import { createLectureNotificationsJob } from '../notifications/jobs.ts';
 import { lockCourse } from './queries.ts';
 
 /**
@@ -19,6 +20,6 @@ export async function releaseLectures(client: PoolClient, courseId: string): Pro
     [courseId],
   );
   for (const lecture of lectures) {
-    await enqueueJob(client, 'create_lecture_notifications', { lectureId: lecture.id });
+    await enqueueJob(client, createLectureNotificationsJob.name, { lectureId: lecture.id });
   }
 }

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema, titleSchema } from '../../http/schemas.ts';
+import {
+  createNullableSchema,
+  idSchema,
+  timestampSchema,
+  titleSchema,
+} from '../../http/schemas.ts';
+import { failureReasonSchema, uploadStatusSchema } from '../media/schemas.ts';
 
 export const MAX_LECTURE_COUNT = 1000;
 
@@ -8,11 +14,11 @@ export const lectureSchema = z
     id: idSchema,
     courseId: idSchema,
     title: z.string(),
-    position: z.number(),
+    position: z.int(),
     isFree: z.boolean(),
-    status: z.enum(['uploading', 'processing', 'ready', 'failed']),
-    failureReason: z.string().nullable(),
-    durationSec: z.number().nullable(),
+    status: uploadStatusSchema,
+    failureReason: createNullableSchema(failureReasonSchema),
+    durationSec: z.int().nullable(),
     hasNote: z.boolean(),
     publishedAt: timestampSchema.nullable(),
   })

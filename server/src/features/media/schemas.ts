@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createNullableSchema, idSchema } from '../../http/schemas.ts';
+import { MEBIBYTE } from '../../lib/bytes.ts';
 
-const MEBIBYTE = 1024 ** 2;
 export const PART_BYTES = 10 * MEBIBYTE;
 
 const targetTypeSchema = z.enum(['lecture', 'reel', 'note']).meta({ id: 'UploadTargetType' });

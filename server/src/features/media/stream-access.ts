@@ -6,6 +6,7 @@ import {
   type CourseVisibility,
   isCourseVisible,
 } from '../access/course-access.ts';
+import { TEACHER_JOIN_SQL } from '../courses/columns.ts';
 import type { MediaClaims } from './media-token.ts';
 
 interface LectureFiles extends CourseVisibility {
@@ -33,7 +34,7 @@ async function loadAccessibleLecture(
        ${buildAccessSql('device.user_id', 'device.install_id')} AS access
      FROM lectures lecture
      JOIN courses course ON course.id = lecture.course_id
-     JOIN users teacher ON teacher.id = course.teacher_id AND teacher.deleted_at IS NULL
+     ${TEACHER_JOIN_SQL}
      LEFT JOIN sessions session ON session.id = $2
      LEFT JOIN devices device ON device.id = session.device_id
      WHERE lecture.id = $1`,

@@ -8,7 +8,7 @@ import {
 import type { FailureReason, NewUpload, UploadRow, UploadStatus } from './schemas.ts';
 import type { TargetReference } from './targets.ts';
 
-const UPLOAD_COLUMNS = `id, target_type AS "targetType", target_id AS "targetId",
+const UPLOAD_COLUMNS_SQL = `id, target_type AS "targetType", target_id AS "targetId",
   total_bytes AS "totalBytes", status, failure_reason AS "failureReason"`;
 
 export function insertUpload(
@@ -19,7 +19,7 @@ export function insertUpload(
   return queryRow<UploadRow>(
     database,
     `INSERT INTO uploads (owner_id, target_type, target_id, total_bytes) VALUES ($1, $2, $3, $4)
-     RETURNING ${UPLOAD_COLUMNS}`,
+     RETURNING ${UPLOAD_COLUMNS_SQL}`,
     [ownerId, upload.targetType, upload.targetId, upload.totalBytes],
   );
 }
@@ -31,7 +31,7 @@ export function selectOwnUpload(
 ): Promise<UploadRow | undefined> {
   return queryOptionalRow<UploadRow>(
     database,
-    `SELECT ${UPLOAD_COLUMNS} FROM uploads WHERE id = $1 AND owner_id = $2`,
+    `SELECT ${UPLOAD_COLUMNS_SQL} FROM uploads WHERE id = $1 AND owner_id = $2`,
     [id, ownerId],
   );
 }
@@ -42,7 +42,7 @@ export function deleteTargetUpload(
 ): Promise<UploadRow | undefined> {
   return queryOptionalRow<UploadRow>(
     database,
-    `DELETE FROM uploads WHERE target_id = $1 AND target_type = $2 RETURNING ${UPLOAD_COLUMNS}`,
+    `DELETE FROM uploads WHERE target_id = $1 AND target_type = $2 RETURNING ${UPLOAD_COLUMNS_SQL}`,
     [target.targetId, target.targetType],
   );
 }
@@ -80,7 +80,7 @@ export function startRun(
   return queryOptionalRow(
     database,
     `UPDATE uploads SET run_count = run_count + 1, heartbeat_at = now()
-     WHERE id = $1 AND status = 'processing' RETURNING ${UPLOAD_COLUMNS}, run_count AS "runCount"`,
+     WHERE id = $1 AND status = 'processing' RETURNING ${UPLOAD_COLUMNS_SQL}, run_count AS "runCount"`,
     [id],
   );
 }

@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../http/errors.ts';
+import { lockActiveUser } from '../accounts/queries.ts';
 import { enqueueFileDeletion } from './deletion.ts';
 import { replaceNote, storeNote } from './notes.ts';
 import { getPartBytes, listPartNumbers, readReceivedParts, writePart } from './parts.ts';
@@ -84,6 +85,8 @@ export async function createUpload(
     throw new ApiError(413, 'payload_too_large', message, { maxBytes });
   }
   return runInTransaction(context.pool, async (client) => {
+    // The new row refers to the user, and account deletion locks the user before the target.
+    await lockActiveUser(client, userId);
     const { status } = await lockOwnTarget(client, userId, newUpload);
     if (targetType !== 'note') {
       if (status === 'processing' || status === 'ready') {

@@ -4,7 +4,7 @@ import { emitToUsers } from './events.ts';
 import { enqueuePushes, sendPushesJob } from './push.ts';
 import { insertLectureNotifications, selectUnreadUserIds } from './queries.ts';
 
-const createLectureNotificationsJob: Job<{ lectureId: string }> = {
+export const createLectureNotificationsJob: Job<{ lectureId: string }> = {
   name: 'create_lecture_notifications',
   async run(context, { lectureId }) {
     const target = { type: 'new_lecture', targetId: lectureId } as const;

@@ -1,8 +1,9 @@
 import { type Database, executeStatement, queryRow } from '../../database/query.ts';
+import { TEACHER_JOIN_SQL } from '../courses/columns.ts';
 import type { NotificationType, Preferences } from './schemas.ts';
 
 // A teacher can still reply in the thread of a student whose code was revoked.
-const NOTIFYING_COURSE_IDS = `SELECT course_id FROM enrollments WHERE user_id = $1
+const NOTIFYING_COURSE_IDS_SQL = `SELECT course_id FROM enrollments WHERE user_id = $1
   UNION SELECT course_id FROM threads WHERE student_id = $1`;
 
 export function selectPreferences(database: Database, userId: string): Promise<Preferences> {
@@ -15,8 +16,8 @@ export function selectPreferences(database: Database, userId: string): Promise<P
          'teacherName', coalesce(teacher.display_name, ''),
          'isMuted', coalesce(course.id = ANY (preferences.muted_course_ids), false)
        ) ORDER BY course.title, course.id), '[]')
-       FROM courses course JOIN users teacher ON teacher.id = course.teacher_id
-       WHERE course.id IN (${NOTIFYING_COURSE_IDS}) AND teacher.deleted_at IS NULL
+       FROM courses course ${TEACHER_JOIN_SQL}
+       WHERE course.id IN (${NOTIFYING_COURSE_IDS_SQL})
      ) AS courses
      FROM users LEFT JOIN notification_preferences preferences ON preferences.user_id = users.id
      WHERE users.id = $1`,
@@ -51,7 +52,7 @@ export async function updateCourseMute(
   const rowCount = await executeStatement(
     database,
     `INSERT INTO notification_preferences AS preferences (user_id, muted_course_ids)
-     SELECT $1::uuid, $3::uuid[] WHERE $2::uuid IN (${NOTIFYING_COURSE_IDS})
+     SELECT $1::uuid, $3::uuid[] WHERE $2::uuid IN (${NOTIFYING_COURSE_IDS_SQL})
      ON CONFLICT (user_id) DO UPDATE
      SET muted_course_ids = array_remove(preferences.muted_course_ids, $2) || excluded.muted_course_ids`,
     [userId, courseId, isMuted ? [courseId] : []],

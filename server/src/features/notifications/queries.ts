@@ -11,10 +11,10 @@ export interface Reply {
   text?: string | null;
 }
 
-const PREFERENCES_JOIN = `LEFT JOIN notification_preferences preferences
+const PREFERENCES_JOIN_SQL = `LEFT JOIN notification_preferences preferences
   ON preferences.user_id = notification.user_id`;
 
-const IS_MUTED = `coalesce(notification.type = ANY (preferences.muted_types)
+const IS_MUTED_SQL = `coalesce(notification.type = ANY (preferences.muted_types)
   OR notification.course_id = ANY (preferences.muted_course_ids), false)`;
 
 /** `conditionSql` filters the notifications of user $1, of which the newest $2 are returned. */
@@ -22,7 +22,7 @@ function buildListSql(conditionSql: string): string {
   return `SELECT notification.id, notification.user_id AS "userId", notification.type,
       notification.target_id AS "targetId", notification.read,
       notification.created_at AS "createdAt", notification.reply_count AS "replyCount",
-      notification.reply_preview AS "replyPreview", ${IS_MUTED} AS "isMuted",
+      notification.reply_preview AS "replyPreview", ${IS_MUTED_SQL} AS "isMuted",
       course.id AS "courseId", course.title AS "courseTitle",
       (SELECT coalesce(display_name, '') FROM users WHERE id = course.teacher_id) AS "teacherName",
       (SELECT title FROM lectures WHERE id = notification.target_id) AS "lectureTitle"
@@ -31,7 +31,7 @@ function buildListSql(conditionSql: string): string {
       ORDER BY created_at DESC, id DESC LIMIT $2
     ) notification
     JOIN courses course ON course.id = notification.course_id
-    ${PREFERENCES_JOIN}
+    ${PREFERENCES_JOIN_SQL}
     ORDER BY notification.created_at DESC, notification.id DESC`;
 }
 
@@ -54,7 +54,10 @@ export function selectUnreadNotifications(
   return queryRows(database, UNREAD_SQL, [userId, limit]);
 }
 
-export async function countUnread(database: Database, userId: string): Promise<number> {
+export async function countUnreadNotifications(
+  database: Database,
+  userId: string,
+): Promise<number> {
   const { count } = await queryRow<{ count: number }>(
     database,
     'SELECT count(*) FROM notifications WHERE user_id = $1 AND NOT read',
@@ -64,7 +67,7 @@ export async function countUnread(database: Database, userId: string): Promise<n
 }
 
 /** Marks the user's notifications that match `filter` read, and returns how many changed. */
-export function updateRead(
+export function updateNotificationsRead(
   database: Database,
   userId: string,
   filter: { ids?: string[]; targetId?: string },
@@ -147,15 +150,18 @@ export function selectPushRecipientIds(
 ): Promise<string[]> {
   return queryUserIds(
     database,
-    `SELECT notification.user_id FROM notifications notification ${PREFERENCES_JOIN}
+    `SELECT notification.user_id FROM notifications notification ${PREFERENCES_JOIN_SQL}
      WHERE notification.target_id = $1 AND notification.user_id = ANY ($2)
-       AND NOT notification.read AND NOT ${IS_MUTED}`,
+       AND NOT notification.read AND NOT ${IS_MUTED_SQL}`,
     [targetId, userIds],
   );
 }
 
 /** Returns the users who lost a notification. */
-export function deleteByTarget(database: Database, targetId: string): Promise<string[]> {
+export function deleteNotificationsByTarget(
+  database: Database,
+  targetId: string,
+): Promise<string[]> {
   return queryUserIds(
     database,
     'DELETE FROM notifications WHERE target_id = $1 RETURNING user_id',
@@ -164,7 +170,10 @@ export function deleteByTarget(database: Database, targetId: string): Promise<st
 }
 
 /** Deletes the notifications about a teacher's courses, and returns the users who lost one. */
-export function deleteByTeacher(database: Database, teacherId: string): Promise<string[]> {
+export function deleteNotificationsByTeacher(
+  database: Database,
+  teacherId: string,
+): Promise<string[]> {
   return queryUserIds(
     database,
     `WITH deleted AS (
@@ -177,6 +186,9 @@ export function deleteByTeacher(database: Database, teacherId: string): Promise<
   );
 }
 
-export async function deleteByRecipient(database: Database, userId: string): Promise<void> {
+export async function deleteNotificationsByRecipient(
+  database: Database,
+  userId: string,
+): Promise<void> {
   await executeStatement(database, 'DELETE FROM notifications WHERE user_id = $1', [userId]);
 }

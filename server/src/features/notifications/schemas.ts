@@ -4,7 +4,7 @@ import { idSchema, timestampSchema } from '../../http/schemas.ts';
 
 const MAX_READ_IDS = 100;
 
-export const notificationTypeSchema = z
+const notificationTypeSchema = z
   .enum(['new_lecture', 'chat_reply'])
   .meta({ id: 'NotificationType' });
 export type NotificationType = z.output<typeof notificationTypeSchema>;

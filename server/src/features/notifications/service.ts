@@ -8,14 +8,14 @@ import { emitDeletionJob } from './jobs.ts';
 import { deletePreferences } from './preference-queries.ts';
 import { enqueuePushes } from './push.ts';
 import {
-  countUnread,
-  deleteByRecipient,
-  deleteByTarget,
-  deleteByTeacher,
+  countUnreadNotifications,
+  deleteNotificationsByRecipient,
+  deleteNotificationsByTarget,
+  deleteNotificationsByTeacher,
   type Reply,
   selectNotifications,
   selectUnreadNotifications,
-  updateRead,
+  updateNotificationsRead,
   upsertReplyNotification,
 } from './queries.ts';
 import type { NotificationPage, NotificationQuery, UnreadNotifications } from './schemas.ts';
@@ -31,7 +31,7 @@ export async function listNotifications(
   const rows = await selectNotifications(database, userId, { type, before, limit: limit + 1 });
   return {
     ...createPage(rows, limit, ({ createdAt, id }) => [createdAt, id]),
-    unreadCount: await countUnread(database, userId),
+    unreadCount: await countUnreadNotifications(database, userId),
   };
 }
 
@@ -41,7 +41,7 @@ export async function listUnreadNotifications(
 ): Promise<UnreadNotifications> {
   const items = await selectUnreadNotifications(database, userId, UNREAD_LIMIT);
   if (items.length < UNREAD_LIMIT) return { items, unreadCount: items.length };
-  return { items, unreadCount: await countUnread(database, userId) };
+  return { items, unreadCount: await countUnreadNotifications(database, userId) };
 }
 
 /** Marks `ids` read, or all of the user's notifications without `ids`. Returns the unread count. */
@@ -50,8 +50,8 @@ export async function markNotificationsRead(
   userId: string,
   ids: string[] | undefined,
 ): Promise<number> {
-  const changedCount = await updateRead(pool, userId, { ids });
-  const unreadCount = await countUnread(pool, userId);
+  const changedCount = await updateNotificationsRead(pool, userId, { ids });
+  const unreadCount = await countUnreadNotifications(pool, userId);
   if (changedCount > 0) emitToUsers(io, [userId], 'notification:read', { unreadCount });
   return unreadCount;
 }
@@ -62,8 +62,10 @@ export async function markTargetRead(
   userId: string,
   targetId: string,
 ): Promise<void> {
-  if ((await updateRead(pool, userId, { targetId })) === 0) return;
-  emitToUsers(io, [userId], 'notification:read', { unreadCount: await countUnread(pool, userId) });
+  if ((await updateNotificationsRead(pool, userId, { targetId })) === 0) return;
+  emitToUsers(io, [userId], 'notification:read', {
+    unreadCount: await countUnreadNotifications(pool, userId),
+  });
 }
 
 /** Call it in the transaction that stores a teacher's message, once for each new message. */
@@ -97,7 +99,7 @@ export async function deleteTargetNotifications(
   client: PoolClient,
   targetId: string,
 ): Promise<void> {
-  await enqueueDeletionEvent(client, await deleteByTarget(client, targetId));
+  await enqueueDeletionEvent(client, await deleteNotificationsByTarget(client, targetId));
 }
 
 /**
@@ -105,7 +107,7 @@ export async function deleteTargetNotifications(
  * Call it after locking the user's row FOR UPDATE: that waits for a running fan-out to commit.
  */
 export async function deleteUserNotifications(client: PoolClient, userId: string): Promise<void> {
-  await deleteByRecipient(client, userId);
+  await deleteNotificationsByRecipient(client, userId);
   await deletePreferences(client, userId);
-  await enqueueDeletionEvent(client, await deleteByTeacher(client, userId));
+  await enqueueDeletionEvent(client, await deleteNotificationsByTeacher(client, userId));
 }

@@ -14,7 +14,7 @@ export function selectQuiz(database: Database, quizId: string): Promise<QuizRow 
   return queryOptionalRow<QuizRow>(
     database,
     `SELECT id, course_id AS "courseId", title, time_limit_sec AS "timeLimitSec", published,
-       revision_id AS "revisionId", created_at AS "createdAt",
+       revision_id AS "revisionId", created_at AS "createdAt", updated_at AS "updatedAt",
        EXISTS (SELECT FROM attempts WHERE quiz_id = $1 AND submitted_at IS NOT NULL) AS "hasAttempts"
      FROM quizzes WHERE id = $1 AND deleted_at IS NULL`,
     [quizId],
@@ -75,7 +75,8 @@ export async function insertQuiz(
 export async function updateQuiz(client: PoolClient, quiz: QuizWrite): Promise<void> {
   await executeStatement(
     client,
-    `UPDATE quizzes SET title = $2, time_limit_sec = $3, published = $4, revision_id = $5
+    `UPDATE quizzes SET title = $2, time_limit_sec = $3, published = $4, revision_id = $5,
+       updated_at = clock_timestamp()
      WHERE id = $1`,
     [quiz.id, quiz.title, quiz.timeLimitSec, quiz.published, quiz.revisionId],
   );

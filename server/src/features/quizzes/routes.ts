@@ -1,10 +1,11 @@
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
+import { MEBIBYTE } from '../../lib/bytes.ts';
 import { markQuizDeleted } from './queries.ts';
 import { newQuizInputSchema, quizInputSchema, quizSchema, savedQuizSchema } from './schemas.ts';
 import { attachQuestions, createQuiz, replaceQuiz, requireQuizOwner } from './service.ts';
 
-const MAX_QUIZ_BYTES = 4 * 1024 ** 2;
+const MAX_QUIZ_BYTES = 4 * MEBIBYTE;
 
 export const quizRoutes = [
   defineRoute({

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, timestampSchema, titleSchema } from '../../http/schemas.ts';
 
+export const MAX_QUESTION_COUNT = 200;
+
 const optionalTextSchema = createTextSchema(0, 2000)
   .nullish()
   .transform((text) => text || null);
@@ -32,11 +34,11 @@ const quizInputShape = {
   published: z.boolean(),
   // The length is checked first, so an oversized list is refused without parsing its items.
   questions: z.preprocess((questions, context) => {
-    if (Array.isArray(questions) && questions.length > 200) {
-      context.addIssue('must have at most 200 items');
+    if (Array.isArray(questions) && questions.length > MAX_QUESTION_COUNT) {
+      context.addIssue(`must have at most ${MAX_QUESTION_COUNT} items`);
     }
     return questions;
-  }, z.array(questionInputSchema).min(1).max(200)),
+  }, z.array(questionInputSchema).min(1).max(MAX_QUESTION_COUNT)),
 };
 
 export const quizInputSchema = z.object(quizInputShape).meta({ id: 'QuizInput' });
@@ -70,6 +72,7 @@ const quizShape = {
   timeLimitSec: z.int().nullable(),
   published: z.boolean(),
   createdAt: timestampSchema,
+  updatedAt: timestampSchema.meta({ description: 'Changes with every save' }),
   hasAttempts: z.boolean(),
   questions: z.array(questionSchema),
 };

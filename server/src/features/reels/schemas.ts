@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.ts';
+import {
+  createNullableSchema,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+} from '../../http/schemas.ts';
+import { failureReasonSchema, uploadStatusSchema } from '../media/schemas.ts';
 
 export const reelInputSchema = z.object({ caption: createTextSchema(0, 200).default('') });
 
@@ -8,8 +14,8 @@ export const reelSchema = z
     id: idSchema,
     caption: z.string(),
     teacher: z.object({ id: idSchema, displayName: z.string().nullable() }),
-    status: z.enum(['uploading', 'processing', 'ready', 'failed']),
-    failureReason: z.string().nullable(),
+    status: uploadStatusSchema,
+    failureReason: createNullableSchema(failureReasonSchema),
     durationSec: z.int().nullable(),
     /** The URLs answer once the reel is ready. */
     url: z.string(),

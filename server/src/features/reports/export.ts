@@ -1,28 +1,12 @@
-import { formatCsv } from '../../lib/csv.ts';
 import { calculatePercentage } from '../../lib/percentage.ts';
-import type { User } from '../accounts/schemas.ts';
+import { type CsvColumn, formatLocalTime } from '../exports/csv-export.ts';
 import type { ExportedAttempt } from './quiz-queries.ts';
 import type { CourseStudent } from './schemas.ts';
-
-export interface ExportFormat {
-  locale: User['locale'];
-  utcOffsetMin: number;
-}
-
-interface Column<Row> extends Record<User['locale'], string> {
-  getCell(row: Row, format: ExportFormat): string | number | null;
-}
 
 const YES = { ar: 'نعم', en: 'Yes' };
 const NO = { ar: 'لا', en: 'No' };
 
-/** "2027-01-11 20:15", which Excel reads as a date in every locale. */
-function formatLocalTime(time: string, { utcOffsetMin }: ExportFormat): string {
-  const localTime = new Date(Date.parse(time) + utcOffsetMin * 60_000);
-  return localTime.toISOString().slice(0, 16).replace('T', ' ');
-}
-
-export const STUDENT_COLUMNS: Column<CourseStudent>[] = [
+export const STUDENT_CSV_COLUMNS: CsvColumn<CourseStudent>[] = [
   { ar: 'الطالب', en: 'Student', getCell: (row) => row.displayName },
   {
     ar: 'المحاضرات المكتملة',
@@ -41,11 +25,11 @@ export const STUDENT_COLUMNS: Column<CourseStudent>[] = [
   {
     ar: 'آخر نشاط',
     en: 'Last active',
-    getCell: (row, format) => row.lastActiveAt && formatLocalTime(row.lastActiveAt, format),
+    getCell: (row, format) => formatLocalTime(row.lastActiveAt, format),
   },
 ];
 
-export const ATTEMPT_COLUMNS: Column<ExportedAttempt>[] = [
+export const ATTEMPT_CSV_COLUMNS: CsvColumn<ExportedAttempt>[] = [
   { ar: 'الطالب', en: 'Student', getCell: (row) => row.displayName },
   { ar: 'المحاولة', en: 'Attempt', getCell: (row) => row.attemptNumber },
   { ar: 'الدرجة', en: 'Score', getCell: (row) => row.score },
@@ -72,14 +56,3 @@ export const ATTEMPT_COLUMNS: Column<ExportedAttempt>[] = [
     getCell: (row, { locale }) => (row.isLate ? YES : NO)[locale],
   },
 ];
-
-export function formatReportCsv<Row>(
-  columns: Column<Row>[],
-  rows: Row[],
-  format: ExportFormat,
-): string {
-  return formatCsv([
-    columns.map((column) => column[format.locale]),
-    ...rows.map((row) => columns.map((column) => column.getCell(row, format))),
-  ]);
-}

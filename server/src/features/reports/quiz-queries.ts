@@ -7,10 +7,10 @@ import type { AnswerCount, ScoreCount } from './statistics.ts';
 /** The submitted attempts of a quiz, without those of deleted users and of the course's teacher. */
 function buildAttemptsSql(quizIdSql: string): string {
   return `(
-    SELECT attempts.*, student.display_name, student.search_text
-    FROM attempts JOIN users student ON student.id = attempts.user_id AND student.deleted_at IS NULL
+    SELECT * FROM attempts
     WHERE attempts.quiz_id = ${quizIdSql} AND attempts.submitted_at IS NOT NULL
-      AND student.id <> (
+      AND NOT EXISTS (SELECT FROM users WHERE id = attempts.user_id AND deleted_at IS NOT NULL)
+      AND attempts.user_id <> (
         SELECT teacher_id FROM courses JOIN quizzes ON quizzes.course_id = courses.id
         WHERE quizzes.id = ${quizIdSql})
   ) attempt`;
@@ -115,7 +115,8 @@ export function selectAllAttempts(database: Database, quizId: string): Promise<E
     `SELECT display_name AS "displayName", attempt_number AS "attemptNumber", score,
        max_score AS "maxScore", original_score AS "originalScore", elapsed_sec AS "elapsedSec",
        submitted_at AS "submittedAt", is_late AS "isLate"
-     FROM ${buildAttemptsSql('$1')} ORDER BY search_text, user_id, attempt_number`,
+     FROM ${buildAttemptsSql('$1')} JOIN users student ON student.id = attempt.user_id
+     ORDER BY search_text, user_id, attempt_number`,
     [quizId],
   );
 }

@@ -3,12 +3,11 @@ import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { requireCourseOwner } from '../access/course-access.ts';
-import { selectUserById } from '../accounts/queries.ts';
+import { exportQuerySchema, sendCsvExport } from '../exports/csv-export.ts';
 import { requireQuizOwner } from '../quizzes/service.ts';
-import { ATTEMPT_COLUMNS, formatReportCsv } from './export.ts';
+import { ATTEMPT_CSV_COLUMNS } from './export.ts';
 import { countQuizzes, selectAllAttempts, selectQuizReportPage } from './quiz-queries.ts';
 import {
-  exportQuerySchema,
   quizReportSchema,
   quizStatisticsSchema,
   studentPageSchema,
@@ -70,12 +69,15 @@ export const quizReportRoutes = [
     params: idParamsSchema,
     query: exportQuerySchema,
     rawReplyType: 'text/csv',
-    handler: async ({ context: { pool }, session, params, query, response }) => {
-      await requireQuizOwner(pool, session, params.id);
-      const { locale } = await selectUserById(pool, session.userId);
-      const attempts = await selectAllAttempts(pool, params.id);
-      const csv = formatReportCsv(ATTEMPT_COLUMNS, attempts, { ...query, locale });
-      response.attachment('attempts.csv').send(csv);
+    handler: async ({ context, session, params, query, response }) => {
+      await requireQuizOwner(context.pool, session, params.id);
+      const attempts = await selectAllAttempts(context.pool, params.id);
+      await sendCsvExport(
+        { context, session, query, response },
+        'attempts.csv',
+        ATTEMPT_CSV_COLUMNS,
+        attempts,
+      );
     },
   }),
 ];

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
-import { idSchema, searchSchema, timestampSchema } from '../../http/schemas.ts';
+import { idParamsSchema, idSchema, searchSchema, timestampSchema } from '../../http/schemas.ts';
+
+export const studentParamsSchema = idParamsSchema.extend({ studentId: idSchema });
 
 const studentSortSchema = z
   .enum(['name', 'lastActive', 'average', 'lowestAverage', 'completion', 'lowestCompletion'])
@@ -12,10 +14,6 @@ export const studentQuerySchema = pageQuerySchema.extend({
   sort: studentSortSchema.optional(),
 });
 export type StudentQuery = z.output<typeof studentQuerySchema>;
-
-export const exportQuerySchema = z.object({
-  utcOffsetMin: z.coerce.number().int().min(-840).max(840).default(0),
-});
 
 export const courseStudentSchema = z
   .object({

@@ -3,6 +3,7 @@ import { type Database, queryOptionalRow, queryRow, queryRows } from '../../data
 import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { idSchema } from '../../http/schemas.ts';
 import { AVERAGE_PERCENTAGE_SQL, calculatePercentage } from '../../lib/percentage.ts';
+import { buildHasRedeemedSql } from '../access/course-access.ts';
 import type { CourseStudent, StudentQuery, StudentSort } from './schemas.ts';
 
 // In these fragments $1 is the course id, and `student` is a row with the user's `id`.
@@ -77,7 +78,7 @@ export async function selectStudentPage(
        SELECT student.id, student.display_name, (${RANK_SQL[sort]})::bigint AS rank,
          coalesce(left(student.search_text, 40), '') AS name
        ${ROSTER_SQL}
-         AND ($3::text IS NULL OR student.search_text LIKE build_search_pattern($3))
+         AND ($3::text IS NULL OR student.search_text LIKE (SELECT build_search_pattern($3)))
      )
      SELECT rank, name, ${STUDENT_COLUMNS_SQL}
      FROM (
@@ -120,7 +121,7 @@ export async function selectStudent(
     database,
     `SELECT ${STUDENT_COLUMNS_SQL} FROM users student
      WHERE student.id = $2 AND student.deleted_at IS NULL
-       AND EXISTS (SELECT FROM subscription_codes WHERE redeemed_by = $2 AND course_id = $1)`,
+       AND ${buildHasRedeemedSql('$2', '$1')}`,
     [courseId, studentId],
   );
   return row && addCompletion(row);

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { createNotFoundError } from '../../http/errors.ts';
 import { defineRoute } from '../../http/route.ts';
-import { idParamsSchema, idSchema } from '../../http/schemas.ts';
+import { idParamsSchema } from '../../http/schemas.ts';
 import { requireCourseOwner } from '../access/course-access.ts';
-import { selectUserById } from '../accounts/queries.ts';
-import { formatReportCsv, STUDENT_COLUMNS } from './export.ts';
+import { exportQuerySchema, sendCsvExport } from '../exports/csv-export.ts';
+import { STUDENT_CSV_COLUMNS } from './export.ts';
 import {
   courseStudentSchema,
-  exportQuerySchema,
   studentPageSchema,
+  studentParamsSchema,
   studentQuerySchema,
 } from './schemas.ts';
 import {
@@ -46,12 +46,15 @@ export const studentReportRoutes = [
     params: idParamsSchema,
     query: exportQuerySchema,
     rawReplyType: 'text/csv',
-    handler: async ({ context: { pool }, session, params, query, response }) => {
-      await requireCourseOwner(pool, session, params.id);
-      const { locale } = await selectUserById(pool, session.userId);
-      const students = await selectAllStudents(pool, params.id);
-      const csv = formatReportCsv(STUDENT_COLUMNS, students, { ...query, locale });
-      response.attachment('students.csv').send(csv);
+    handler: async ({ context, session, params, query, response }) => {
+      await requireCourseOwner(context.pool, session, params.id);
+      const students = await selectAllStudents(context.pool, params.id);
+      await sendCsvExport(
+        { context, session, query, response },
+        'students.csv',
+        STUDENT_CSV_COLUMNS,
+        students,
+      );
     },
   }),
 
@@ -61,7 +64,7 @@ export const studentReportRoutes = [
     method: 'get',
     path: '/courses/:id/students/:studentId',
     auth: 'teacher',
-    params: idParamsSchema.extend({ studentId: idSchema }),
+    params: studentParamsSchema,
     reply: courseStudentSchema,
     handler: async ({ context: { pool }, session, params }) => {
       await requireCourseOwner(pool, session, params.id);

@@ -1,7 +1,7 @@
 import { type Database, queryOptionalRow } from '../../database/query.ts';
 import { buildAccessSql } from '../access/course-access.ts';
 import type { Session } from '../accounts/sessions.ts';
-import { TEACHER_JOIN } from '../courses/columns.ts';
+import { TEACHER_JOIN_SQL } from '../courses/columns.ts';
 import type { LectureProgress, ProgressReport, ResumableLecture } from './schemas.ts';
 
 export function selectProgress(
@@ -65,7 +65,7 @@ export function selectResumableLecture(
      SELECT lecture.id, lecture.title, course.id AS "courseId", course.subject,
        lecture.duration_sec AS "durationSec", coalesce(progress.position_sec, 0) AS "positionSec"
      FROM last_played
-     JOIN courses course ON course.id = last_played.course_id ${TEACHER_JOIN}
+     JOIN courses course ON course.id = last_played.course_id ${TEACHER_JOIN_SQL}
      JOIN lectures lecture ON lecture.course_id = course.id AND lecture.status = 'ready'
        AND lecture.position >= last_played.position
      LEFT JOIN lecture_progress progress ON progress.lecture_id = lecture.id AND progress.user_id = $1

@@ -7,11 +7,14 @@ import type { LectureProgress, ProgressReport } from './schemas.ts';
 
 /** Rounds every position to a whole second within the lecture. */
 function clampReport(report: ProgressReport, durationSec: number): ProgressReport {
-  const clamp = (second: number): number => Math.min(Math.round(second), durationSec);
+  const clampSecond = (second: number): number => Math.min(Math.round(second), durationSec);
   return {
     ageSec: report.ageSec,
-    positionSec: clamp(report.positionSec),
-    watchedRanges: report.watchedRanges.map(([start, end]) => [clamp(start), clamp(end)]),
+    positionSec: clampSecond(report.positionSec),
+    watchedRanges: report.watchedRanges.map(([start, end]) => [
+      clampSecond(start),
+      clampSecond(end),
+    ]),
   };
 }
 

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { runInTransaction } from '../../src/database/transaction.ts';
 import { releaseLectures } from '../../src/features/lectures/release.ts';
+import { emitMessage, openThread } from '../chat/support.ts';
 import { createLecture } from '../support/factories.ts';
 import { connectSocket } from '../support/sockets.ts';
 
@@ -19,16 +19,10 @@ export async function announceLecture(server, course, options?) {
 }
 
 /** Opens the student's thread. `sendReply` sends a message in it as the teacher. */
-export async function openThread(server, { teacher, course, student }) {
-  const { body: thread } = await student.api.post('/threads').send({ courseId: course.id });
+export async function prepareReplies(server, { teacher, course, student }) {
+  const thread = await openThread(student, course);
   const teacherSocket = await connectSocket(server, teacher);
-  const sendReply = (text, overrides = {}) =>
-    teacherSocket.emitWithAck('message:send', {
-      id: randomUUID(),
-      threadId: thread.id,
-      text,
-      ...overrides,
-    });
+  const sendReply = (text, fields = {}) => emitMessage(teacherSocket, thread, { text, ...fields });
   return { thread, sendReply };
 }
 
