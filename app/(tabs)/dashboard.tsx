@@ -53,7 +53,7 @@ function DashboardSkeleton(): ReactNode {
         <SkeletonBlock className="h-[76px] flex-1 rounded-card" />
       </View>
       <SkeletonBlock className="h-[52px] rounded-control" />
-      <SkeletonRows rowCount={3} leading="thumbnail" />
+      <SkeletonRows rowCount={3} />
     </>
   );
 }

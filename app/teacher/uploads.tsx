@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -32,13 +32,7 @@ export default function UploadQueueScreen(): ReactNode {
 
   return (
     <Screen
-      header={
-        <ScreenHeader title={t`Uploads`}>
-          {finishedJobs.length > 0 && (
-            <Button variant="link" label={t`Clear finished`} onPress={clearFinishedUploads} />
-          )}
-        </ScreenHeader>
-      }
+      header={<ScreenHeader title={t`Uploads`} />}
       offlineMessage={t`No connection. Uploads continue when you're back online.`}
     >
       <FlatList
@@ -47,12 +41,22 @@ export default function UploadQueueScreen(): ReactNode {
         renderItem={({ item }) => <UploadCard job={item} onCancel={() => confirmCancel(item)} />}
         ListEmptyComponent={jobs ? <NoUploads /> : <QueueSkeleton />}
         ListFooterComponent={
-          unfinishedJobs.some((job) => job.state === 'queued') ? (
-            <Notice
-              tone="neutral"
-              message={t`Keep Mirqat open for the fastest upload. If you close it, the upload continues from where it stopped.`}
-            />
-          ) : null
+          <View className="gap-3">
+            {finishedJobs.length > 0 && (
+              <Button
+                variant="link"
+                icon="checkmark-done-outline"
+                label={t`Clear finished`}
+                onPress={clearFinishedUploads}
+              />
+            )}
+            {unfinishedJobs.some((job) => job.state === 'queued') && (
+              <Notice
+                tone="neutral"
+                message={t`Keep Mirqat open for the fastest upload. If you close it, the upload continues from where it stopped.`}
+              />
+            )}
+          </View>
         }
         refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}

@@ -6,7 +6,13 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 
 /** The builder's screen while `query` is loading or has failed. */
-export function BuilderPlaceholder({ query }: { query: UseQueryResult<unknown> }): ReactNode {
+export function BuilderPlaceholder({
+  title,
+  query,
+}: {
+  title: string;
+  query: UseQueryResult<unknown>;
+}): ReactNode {
   const skeleton = (
     <>
       <SkeletonBlock className="mt-6 h-[50px] rounded-control" />
@@ -17,7 +23,7 @@ export function BuilderPlaceholder({ query }: { query: UseQueryResult<unknown> }
     </>
   );
   return (
-    <Screen header={<ScreenHeader />}>
+    <Screen header={<ScreenHeader title={title} />}>
       <QueryView query={query} skeleton={skeleton}>
         {() => null}
       </QueryView>

@@ -1,22 +1,23 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import type { QuizDraft } from '@/lib/builder/drafts';
 import { DiscardSheet } from './DiscardSheet';
-import { DraftRow } from './DraftRow';
+import { DraftCard } from './DraftCard';
 
 interface DraftOfferProps {
   draft: QuizDraft;
+  /** True if the quiz was saved after this draft began. */
+  isStale: boolean;
   onRestore(): void;
   onDiscard(): void;
 }
 
-export function DraftOffer({ draft, onRestore, onDiscard }: DraftOfferProps): ReactNode {
+export function DraftOffer({ draft, isStale, onRestore, onDiscard }: DraftOfferProps): ReactNode {
   const { t } = useLingui();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -37,11 +38,14 @@ export function DraftOffer({ draft, onRestore, onDiscard }: DraftOfferProps): Re
         <EmptyState
           icon="document-text-outline"
           title={t`You have unsaved work`}
-          message={t`We kept what you wrote on this phone.`}
+          tone={isStale ? 'warning' : 'accent'}
+          message={
+            isStale
+              ? t`A newer version of this quiz was saved since. Discard your changes to open it.`
+              : t`We kept what you wrote on this phone.`
+          }
         />
-        <Card className="px-4">
-          <DraftRow draft={draft} onPress={onRestore} />
-        </Card>
+        <DraftCard draft={draft} onPress={onRestore} />
       </ScreenScrollView>
       <DiscardSheet
         isVisible={isConfirming}

@@ -25,6 +25,7 @@ export function PasteSheet({ capacity, onAdd, ...sheetProps }: PasteSheetProps):
   const { t } = useLingui();
   const [pastedText, setPastedText] = useState('');
   const [isClipboardEmpty, setIsClipboardEmpty] = useState(false);
+  const [isAdded, setIsAdded] = useState(false);
   const deferredText = useDeferredValue(pastedText);
   const { questions, errors } = useMemo(() => parseAiken(deferredText), [deferredText]);
   const acceptedQuestions = questions.slice(0, capacity);
@@ -42,13 +43,23 @@ export function PasteSheet({ capacity, onAdd, ...sheetProps }: PasteSheetProps):
         createQuestion({ text, options, correctIndex, explanation }),
       ),
     );
-    // The unread blocks stay in the field, so the teacher can correct and add them later.
-    setPastedText(errors.map((error) => error.source).join('\n\n'));
+    setIsAdded(true);
     sheetProps.onClose();
   }
 
+  /** The unread blocks stay in the field, so the teacher can correct and add them later. */
+  function removeAddedText(): void {
+    if (isAdded) setPastedText(errors.map((error) => error.source).join('\n\n'));
+    setIsAdded(false);
+  }
+
   return (
-    <BottomSheet {...sheetProps} title={t`Paste questions`} hasOwnScrolling>
+    <BottomSheet
+      {...sheetProps}
+      onClosed={removeAddedText}
+      title={t`Paste questions`}
+      hasOwnScrolling
+    >
       <FlatList
         data={[...errors, ...acceptedQuestions]}
         renderItem={({ item }) => (
@@ -108,7 +119,7 @@ export function PasteSheet({ capacity, onAdd, ...sheetProps }: PasteSheetProps):
         <Button
           className="flex-1"
           label={t`${plural(count, { 0: 'Add the questions', one: 'Add 1 question', other: `Add ${count} questions` })}`}
-          isDisabled={count === 0 || deferredText !== pastedText}
+          isDisabled={count === 0 || isAdded || deferredText !== pastedText}
           onPress={addQuestions}
         />
         <Button variant="secondary" label={t`Cancel`} onPress={sheetProps.onClose} />

@@ -1,14 +1,16 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { useStorageUserId } from '@/hooks/app/useUser';
 import { useStoredDraft } from '@/hooks/builder/useStoredDraft';
 import { getDraftKey, quizDrafts } from '@/lib/builder/drafts';
-import type { Quiz } from '@/lib/builder/quiz-form';
+import { isFormStale, type Quiz } from '@/lib/builder/quiz-form';
 import { BuilderPlaceholder } from './BuilderPlaceholder';
 import { DraftOffer } from './DraftOffer';
 import { QuizEditor } from './QuizEditor';
 
 /** Offers the unsaved work, if there is any, and then opens the editor. */
 export function QuizBuilder({ courseId, quiz }: { courseId: string; quiz?: Quiz }): ReactNode {
+  const { t } = useLingui();
   const userId = useStorageUserId();
   const draftKey = getDraftKey({ courseId, quizId: quiz?.id });
   const draftQuery = useStoredDraft(draftKey);
@@ -20,11 +22,19 @@ export function QuizBuilder({ courseId, quiz }: { courseId: string; quiz?: Quiz 
     setChoice('discard');
   }
 
-  if (draft === undefined) return <BuilderPlaceholder query={draftQuery} />;
-  if (draft && !choice)
+  if (draft === undefined) {
+    return <BuilderPlaceholder title={quiz ? t`Edit quiz` : t`New quiz`} query={draftQuery} />;
+  }
+  if (draft && !choice) {
     return (
-      <DraftOffer draft={draft} onRestore={() => setChoice('restore')} onDiscard={discardDraft} />
+      <DraftOffer
+        draft={draft}
+        isStale={quiz !== undefined && isFormStale(draft.form, quiz)}
+        onRestore={() => setChoice('restore')}
+        onDiscard={discardDraft}
+      />
     );
+  }
   return (
     <QuizEditor
       courseId={courseId}

@@ -8,6 +8,7 @@ import { useQuizBuilder } from '@/hooks/builder/useQuizBuilder';
 import type { QuizFormSource } from '@/hooks/builder/useQuizForm';
 import { calculateCapacity } from '@/lib/builder/quiz-form';
 import { AddQuestionButtons } from './AddQuestionButtons';
+import { ConflictSheet } from './ConflictSheet';
 import { PasteSheet } from './PasteSheet';
 import { QuestionList } from './QuestionList';
 import { QuizMenu } from './QuizMenu';
@@ -49,6 +50,7 @@ export function QuizEditor(source: QuizFormSource): ReactNode {
         capacity={calculateCapacity(builder.form.questions)}
         onAdd={builder.actions.append}
       />
+      <ConflictSheet prompt={builder.conflictPrompt} />
       <RegradeSheet prompt={builder.regradePrompt} />
       <LeaveGuard
         isActive={builder.isDirty && !builder.isFinished}

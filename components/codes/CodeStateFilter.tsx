@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import type { Schemas } from '@/lib/api/types';
 import { CODE_STATES, type CodeState } from '@/lib/codes/descriptions';
-import { formatCount } from '@/lib/format/numbers';
+import { appendCount } from '@/lib/format/numbers';
 
 const FILTERS = [undefined, 'active', 'unused', 'revoked', 'expired'] as const;
 
@@ -22,7 +22,7 @@ export function CodeStateFilter({ counts, value, onChange }: CodeStateFilterProp
         return (
           <Chip
             key={label}
-            label={counts ? `${label} ${formatCount(counts[state ?? 'all'])}` : label}
+            label={appendCount(label, counts?.[state ?? 'all'])}
             isSelected={state === value}
             onPress={() => onChange(state)}
           />

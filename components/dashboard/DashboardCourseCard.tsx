@@ -16,7 +16,7 @@ export function DashboardCourseCard({ course }: { course: Schemas['DashboardCour
   return (
     <Card
       className="flex-row items-center gap-3 p-2.5"
-      onPress={() => router.push(`/teacher/courses/${course.id}`)}
+      onPress={() => router.navigate(`/teacher/courses/${course.id}`)}
     >
       <CourseCover course={course} className="h-16 w-16 rounded-control" iconSize={28} />
       <View className="flex-1">

@@ -23,7 +23,7 @@ export function DashboardOverview({ dashboard }: { dashboard: Schemas['Dashboard
       label={t`My reels`}
       icon="play-circle-outline"
       variant="link"
-      onPress={() => router.push('/teacher/reels')}
+      onPress={() => router.navigate('/teacher/reels')}
     />
   );
 
@@ -51,7 +51,7 @@ export function DashboardOverview({ dashboard }: { dashboard: Schemas['Dashboard
             icon="add"
             variant={setupProgress ? 'secondary' : 'primary'}
             className="flex-1"
-            onPress={() => router.push('/teacher/courses/new')}
+            onPress={() => router.navigate('/teacher/courses/new')}
           />
         )}
         <Button
@@ -59,7 +59,7 @@ export function DashboardOverview({ dashboard }: { dashboard: Schemas['Dashboard
           icon="videocam-outline"
           variant="secondary"
           className="flex-1"
-          onPress={() => router.push('/teacher/reels/new')}
+          onPress={() => router.navigate('/teacher/reels/new')}
         />
       </View>
       {hasCourses ? (

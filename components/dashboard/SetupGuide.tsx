@@ -83,7 +83,7 @@ export function SetupGuide({ courseId, completedSteps }: SetupProgress): ReactNo
       </View>
       <Button
         label={i18n.t(STEP_CONTENT[nextStep].title)}
-        onPress={() => router.push(STEP_CONTENT[nextStep].getPath(courseId))}
+        onPress={() => router.navigate(STEP_CONTENT[nextStep].getPath(courseId))}
       />
     </Card>
   );

@@ -89,6 +89,7 @@ export function CourseForm({ header, course, onSaved }: CourseFormProps): ReactN
         />
         <TextField
           label={t`Subject`}
+          placeholder={t`Type it, or choose one below`}
           value={values.subject}
           error={shownErrors?.subject}
           onChangeText={(subject) => changeValues({ subject })}

@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { Schemas } from '@/lib/api/types';
 import { joinDetails } from '@/lib/format/bidi';
+import { appendCount } from '@/lib/format/numbers';
 import { PublishSwitch } from './PublishSwitch';
 
 export type EditorTab = 'lectures' | 'quizzes';
@@ -34,7 +35,7 @@ export function EditorHeader({ course, tab, onTabChange }: EditorHeaderProps): R
             <CourseCover course={course} className="h-16 w-16 rounded-control" iconSize={28} />
           }
           trailing={<Icon name="create-outline" color="accent" />}
-          onPress={() => router.push(`${coursePath}/details`)}
+          onPress={() => router.navigate(`${coursePath}/details`)}
         />
         <PublishSwitch course={course} />
       </RowGroup>
@@ -44,20 +45,20 @@ export function EditorHeader({ course, tab, onTabChange }: EditorHeaderProps): R
           icon="ticket-outline"
           variant="secondary"
           className="flex-1"
-          onPress={() => router.push(`${coursePath}/codes`)}
+          onPress={() => router.navigate(`${coursePath}/codes`)}
         />
         <Button
           label={t`Students`}
           icon="people-outline"
           variant="secondary"
           className="flex-1"
-          onPress={() => router.push(`${coursePath}/reports`)}
+          onPress={() => router.navigate(`${coursePath}/reports`)}
         />
       </View>
       <SegmentedControl
         segments={[
-          { value: 'lectures', label: `${t`Lectures`} ${course.lectures.length}` },
-          { value: 'quizzes', label: `${t`Quizzes`} ${course.quizzes.length}` },
+          { value: 'lectures', label: appendCount(t`Lectures`, course.lectures.length) },
+          { value: 'quizzes', label: appendCount(t`Quizzes`, course.quizzes.length) },
         ]}
         value={tab}
         onChange={onTabChange}

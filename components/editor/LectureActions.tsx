@@ -41,7 +41,7 @@ export function LectureActions({
     status === 'ready' && {
       icon: 'play-outline',
       label: t`Watch`,
-      onPress: () => router.push(`/lectures/${lectureId}`),
+      onPress: () => router.navigate(`/lectures/${lectureId}`),
     },
     needsVideo && {
       icon: 'cloud-upload-outline',

@@ -6,7 +6,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { TextField } from '@/components/ui/TextField';
 import { useUpdateLecture } from '@/hooks/editor/useLectureEditing';
 import type { CourseLecture } from '@/lib/editor/course-cache';
-import { getTitleError } from '@/lib/editor/course-form';
+import { validateTitle } from '@/lib/validation';
 
 interface RenameLectureSheetProps {
   courseId: string;
@@ -27,7 +27,7 @@ export function RenameLectureSheet({
   const updateLecture = useUpdateLecture(courseId, lecture.id);
 
   function saveTitle(): void {
-    const error = getTitleError(i18n, title);
+    const error = validateTitle(i18n, title);
     setTitleError(error);
     if (!error) updateLecture.mutate({ title }, { onSuccess: onClose });
   }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useNotAttemptedStudents } from '@/hooks/reports/useReportQueries';
 import type { Schemas } from '@/lib/api/types';
+import { NoStudentsState } from './NoStudentsState';
 import { StudentList } from './StudentList';
 
 export function NotAttemptedStudents({
@@ -20,11 +21,7 @@ export function NotAttemptedStudents({
         title={t`Every student has taken this quiz`}
       />
     ) : (
-      <EmptyState
-        icon="people-outline"
-        title={t`No students yet`}
-        message={t`A student appears here after redeeming one of this course's codes.`}
-      />
+      <NoStudentsState courseId={statistics.courseId} />
     );
   return <StudentList courseId={statistics.courseId} query={query} emptyState={emptyState} />;
 }

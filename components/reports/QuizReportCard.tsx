@@ -35,7 +35,7 @@ export function QuizReportCard({ quiz, hasUnsavedChanges }: QuizReportCardProps)
         subtitle={joinDetails(i18n, [formatQuestionCount(i18n, quiz.questionCount), ...activity])}
         trailing={<ScoreTag percentage={quiz.averagePercentage} />}
         hasChevron
-        onPress={() => router.push(`${quizPath}/statistics`)}
+        onPress={() => router.navigate(`${quizPath}/statistics`)}
       />
       <View className="flex-row items-center gap-2 border-t border-border">
         <View className="flex-1 flex-row gap-2">
@@ -46,7 +46,7 @@ export function QuizReportCard({ quiz, hasUnsavedChanges }: QuizReportCardProps)
           variant="link"
           icon="create-outline"
           label={t`Edit quiz`}
-          onPress={() => router.push(`${quizPath}/edit`)}
+          onPress={() => router.navigate(`${quizPath}/edit`)}
         />
       </View>
     </Card>

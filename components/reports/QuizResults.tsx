@@ -83,7 +83,7 @@ export function QuizResults({ statistics }: { statistics: Schemas['QuizStatistic
           }
           action={{
             label: t`Edit quiz`,
-            onPress: () => router.push(`/teacher/quizzes/${statistics.id}/edit`),
+            onPress: () => router.navigate(`/teacher/quizzes/${statistics.id}/edit`),
           }}
         />
       }

@@ -1,46 +1,27 @@
-import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { DraftRow } from '@/components/builder/DraftRow';
-import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { DraftCard } from '@/components/builder/DraftCard';
+import { NoQuizzesState } from '@/components/builder/NoQuizzesState';
 import { PagedList } from '@/components/ui/PagedList';
 import { useCourseDrafts } from '@/hooks/builder/useCourseDrafts';
 import type { QuizReportsQuery } from '@/hooks/reports/useReportQueries';
+import { openNewQuiz } from '@/lib/editor/navigation';
 import { QuizReportCard } from './QuizReportCard';
 
 interface QuizzesTabProps {
   courseId: string;
   query: QuizReportsQuery;
-  onCreate(): void;
 }
 
-export function QuizzesTab({ courseId, query, onCreate }: QuizzesTabProps): ReactNode {
-  const { t } = useLingui();
-  const drafts = useCourseDrafts(courseId);
-  const newQuizDraft = drafts.find((draft) => !draft.quizId);
+export function QuizzesTab({ courseId, query }: QuizzesTabProps): ReactNode {
+  const { newQuizDraft, hasDraft } = useCourseDrafts(courseId);
   return (
     <PagedList
       query={query}
       header={
-        newQuizDraft && (
-          <Card className="px-4">
-            <DraftRow draft={newQuizDraft} onPress={onCreate} />
-          </Card>
-        )
+        newQuizDraft && <DraftCard draft={newQuizDraft} onPress={() => openNewQuiz(courseId)} />
       }
-      renderItem={(quiz) => (
-        <QuizReportCard
-          quiz={quiz}
-          hasUnsavedChanges={drafts.some(({ quizId }) => quizId === quiz.id)}
-        />
-      )}
-      emptyState={
-        <EmptyState
-          icon="document-text-outline"
-          title={t`No quizzes yet`}
-          message={t`Write a quiz or paste your questions. It is graded as soon as a student submits.`}
-        />
-      }
+      renderItem={(quiz) => <QuizReportCard quiz={quiz} hasUnsavedChanges={hasDraft(quiz.id)} />}
+      emptyState={!newQuizDraft && <NoQuizzesState />}
     />
   );
 }

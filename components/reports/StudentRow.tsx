@@ -31,7 +31,7 @@ export const StudentRow = memo(function StudentRow({
     <Pressable
       role="button"
       aria-label={t`${name}, completion ${completion}, average ${average}, ${lastActive}`}
-      onPress={() => router.push(`/teacher/courses/${courseId}/students/${student.id}`)}
+      onPress={() => router.navigate(`/teacher/courses/${courseId}/students/${student.id}`)}
       className="flex-row items-center gap-3 py-3 active:opacity-60"
     >
       <Avatar name={student.displayName} />

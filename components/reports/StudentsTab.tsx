@@ -1,7 +1,6 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { ActionSheet } from '@/components/ui/ActionSheet';
@@ -9,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import type { CourseStudentsQuery, StudentFilter } from '@/hooks/reports/useReportQueries';
+import { NoStudentsState } from './NoStudentsState';
 import { StudentList } from './StudentList';
 
 const SORTS: { sort: StudentFilter['sort']; label: MessageDescriptor }[] = [
@@ -36,43 +36,37 @@ export function StudentsTab({
   const { t, i18n } = useLingui();
   const [isSorting, setIsSorting] = useState(false);
 
-  const emptyState =
-    query.data?.pages[0]?.totalCount === 0 ? (
-      <EmptyState
-        icon="people-outline"
-        title={t`No students yet`}
-        message={t`A student appears here after redeeming one of this course's codes.`}
-        action={{
-          label: t`Subscription codes`,
-          onPress: () => router.push(`/teacher/courses/${courseId}/codes`),
-        }}
-      />
-    ) : (
-      <EmptyState
-        icon="search-outline"
-        title={t`No student has this name`}
-        message={t`Try a part of the name.`}
-      />
-    );
+  const hasNoStudents = query.data?.pages[0]?.totalCount === 0;
+  const emptyState = hasNoStudents ? (
+    <NoStudentsState courseId={courseId} />
+  ) : (
+    <EmptyState
+      icon="search-outline"
+      title={t`No student has this name`}
+      message={t`Try a part of the name.`}
+    />
+  );
 
   return (
     <>
-      <View className="px-4 pb-3">
-        <SearchField
-          placeholder={t`Search for a student`}
-          value={filter.search}
-          onChange={(search) => onFilterChange({ ...filter, search })}
-          action={
-            <IconButton
-              icon="swap-vertical"
-              variant="plain"
-              color={filter.sort === 'name' ? 'textMuted' : 'accent'}
-              label={t`Sort the students`}
-              onPress={() => setIsSorting(true)}
-            />
-          }
-        />
-      </View>
+      {!hasNoStudents && (
+        <View className="px-4 pb-3">
+          <SearchField
+            placeholder={t`Search for a student`}
+            value={filter.search}
+            onChange={(search) => onFilterChange({ ...filter, search })}
+            action={
+              <IconButton
+                icon="swap-vertical"
+                variant="plain"
+                color={filter.sort === 'name' ? 'textMuted' : 'accent'}
+                label={t`Sort the students`}
+                onPress={() => setIsSorting(true)}
+              />
+            }
+          />
+        </View>
+      )}
       {/* The key returns the list to its top when the order changes. */}
       <StudentList key={filter.sort} courseId={courseId} query={query} emptyState={emptyState} />
       <ActionSheet

@@ -10,7 +10,7 @@ export function ActiveUploadCard(): ReactNode {
   if (!job) return null;
   return (
     <Card>
-      <UploadSummary job={job} onPress={() => router.push('/teacher/uploads')} />
+      <UploadSummary job={job} onPress={() => router.navigate('/teacher/uploads')} />
     </Card>
   );
 }

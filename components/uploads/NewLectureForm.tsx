@@ -6,8 +6,8 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { useFileField } from '@/hooks/uploads/useFileField';
 import type { Schemas } from '@/lib/api/types';
-import { getTitleError } from '@/lib/editor/course-form';
 import { submitLecture } from '@/lib/uploads/submissions';
+import { validateTitle } from '@/lib/validation';
 import { NoteField } from './NoteField';
 import { UploadForm } from './UploadForm';
 import { VideoField } from './VideoField';
@@ -18,11 +18,11 @@ export function NewLectureForm({ course }: { course: Schemas['CourseDetail'] }):
   const note = useFileField('note');
   const [title, setTitle] = useState('');
   const [isFree, setIsFree] = useState(false);
-  const [isValidated, setIsValidated] = useState(false);
-  const titleError = getTitleError(i18n, title);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const titleError = validateTitle(i18n, title);
 
   function validate(): boolean {
-    setIsValidated(true);
+    setHasSubmitted(true);
     return video.requireFile() && !titleError;
   }
 
@@ -44,7 +44,7 @@ export function NewLectureForm({ course }: { course: Schemas['CourseDetail'] }):
         placeholder={t`For example: Capacitors, part 1`}
         value={title}
         onChangeText={setTitle}
-        error={isValidated ? titleError : undefined}
+        error={hasSubmitted ? titleError : undefined}
         returnKeyType="done"
       />
       <Card className="px-4">

@@ -6,18 +6,19 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
+import { openLectureUpload } from '@/lib/editor/navigation';
 import { describeFailureReason } from '@/lib/uploads/failure-messages';
 import type { UploadJob } from '@/lib/uploads/jobs';
 import { cancelUpload, resumeUpload } from '@/lib/uploads/queue';
 import { UploadSummary } from './UploadSummary';
 
 function chooseAnotherFile({ id, targetType, targetId, courseId }: UploadJob): void {
-  if (targetType === 'reel') {
-    void cancelUpload(id);
-    router.push('/teacher/reels/new');
-  } else {
+  if (courseId) {
     const mode = targetType === 'note' ? 'note' : 'video';
-    router.push(`/teacher/courses/${courseId}/upload?lectureId=${targetId}&mode=${mode}`);
+    openLectureUpload(courseId, { lectureId: targetId, mode });
+  } else {
+    void cancelUpload(id);
+    router.navigate('/teacher/reels/new');
   }
 }
 
@@ -33,7 +34,8 @@ export function UploadCard({ job, onCancel }: { job: UploadJob; onCancel(): void
   if (job.state === 'processing' || job.state === 'done') {
     return (
       <Card>
-        <UploadSummary job={job} trailing={typeTag} />
+        <UploadSummary job={job} />
+        <View className="flex-row">{typeTag}</View>
       </Card>
     );
   }

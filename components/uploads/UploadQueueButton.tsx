@@ -12,7 +12,7 @@ export function UploadQueueButton(): ReactNode {
       icon="cloud-upload-outline"
       label={t`Uploads`}
       badgeCount={activeUploadCount}
-      onPress={() => router.push('/teacher/uploads')}
+      onPress={() => router.navigate('/teacher/uploads')}
     />
   );
 }

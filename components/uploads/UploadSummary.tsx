@@ -1,16 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useTransfer } from '@/hooks/uploads/useTransfer';
 import type { Tone } from '@/lib/theme/tones';
 import type { UploadJob } from '@/lib/uploads/jobs';
-import { getSentPercentage, transferStore } from '@/lib/uploads/progress';
+import { getSentPercentage } from '@/lib/uploads/progress';
 import { pauseUpload, resumeUpload } from '@/lib/uploads/queue';
 import { describeUploadStatus } from '@/lib/uploads/status-text';
 
@@ -24,18 +24,15 @@ const STATE_ICONS: Record<UploadJob['state'], { icon: IconName; tone: Tone }> = 
 
 interface UploadSummaryProps {
   job: UploadJob;
-  /** Shown in place of the pause button, for a job that has none. */
-  trailing?: ReactNode;
+
   onPress?(): void;
 }
 
 /** A job's title, status, progress and pause button. It alone re-renders as bytes are sent. */
-export function UploadSummary({ job, trailing, onPress }: UploadSummaryProps): ReactNode {
+export function UploadSummary({ job, onPress }: UploadSummaryProps): ReactNode {
   const { t, i18n } = useLingui();
   const isOnline = useIsOnline();
-  const transfer = useStore(transferStore, (state) =>
-    state.transfer?.jobId === job.id ? state.transfer : null,
-  );
+  const transfer = useTransfer(job.id);
   const isPaused = job.state === 'paused';
 
   const heading = (
@@ -72,7 +69,6 @@ export function UploadSummary({ job, trailing, onPress }: UploadSummaryProps): R
         {isPaused && (
           <IconButton icon="play" label={t`Resume upload`} onPress={() => resumeUpload(job.id)} />
         )}
-        {trailing}
       </View>
       {(job.state === 'queued' || isPaused) && (
         <ProgressBar

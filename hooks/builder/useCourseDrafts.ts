@@ -3,8 +3,14 @@ import { useIsScreenActive } from '@/hooks/app/useIsScreenActive';
 import { useStorageUserId } from '@/hooks/app/useUser';
 import { type QuizDraft, quizDrafts } from '@/lib/builder/drafts';
 
+interface CourseDrafts {
+  /** The draft of a quiz that is not on the server yet. */
+  newQuizDraft: QuizDraft | undefined;
+  hasDraft(quizId: string): boolean;
+}
+
 /** Read each time the screen is shown. `useCollection` would reread on each keystroke in the builder. */
-export function useCourseDrafts(courseId: string): QuizDraft[] {
+export function useCourseDrafts(courseId: string): CourseDrafts {
   const userId = useStorageUserId();
   const { data: drafts = [] } = useQuery({
     queryKey: ['local', quizDrafts.name, userId],
@@ -14,5 +20,8 @@ export function useCourseDrafts(courseId: string): QuizDraft[] {
     staleTime: 0,
     meta: { isTransient: true },
   });
-  return drafts.filter((draft) => draft.courseId === courseId);
+  return {
+    newQuizDraft: drafts.find((draft) => draft.courseId === courseId && !draft.quizId),
+    hasDraft: (quizId) => drafts.some((draft) => draft.quizId === quizId),
+  };
 }

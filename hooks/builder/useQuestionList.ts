@@ -1,10 +1,6 @@
 import { useMemo, useState } from 'react';
-import {
-  createQuestion,
-  isQuestionBlank,
-  moveItem,
-  type QuestionForm,
-} from '@/lib/builder/quiz-form';
+import { moveItem } from '@/lib/arrays';
+import { createQuestion, isQuestionBlank, type QuestionForm } from '@/lib/builder/quiz-form';
 import type { QuizFormState } from './useQuizForm';
 
 /** What the list scrolls to. Each request is a new object, so repeating one scrolls again. */

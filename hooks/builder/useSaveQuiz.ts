@@ -4,14 +4,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { invalidateQueryGroups, queryClient } from '@/lib/api/query-client';
 import { detachQuestions, findCorrectedQuestions } from '@/lib/builder/key-changes';
-import type { QuestionForm, Quiz, QuizForm } from '@/lib/builder/quiz-form';
+import { isFormStale, type QuestionForm, type Quiz, type QuizForm } from '@/lib/builder/quiz-form';
 import { createQuiz, fetchQuiz, replaceQuiz } from '@/lib/builder/requests';
+import { cacheCourseQuiz } from '@/lib/editor/course-cache';
 import { showToast } from '@/lib/toast';
 import { getEditableQuizKey } from './useEditableQuiz';
 
 interface SaveRequest {
   form: QuizForm;
   published: boolean;
+  isOverwriteConfirmed?: boolean;
   isRegradeConfirmed?: boolean;
 }
 
@@ -33,11 +35,18 @@ export interface RegradePrompt {
   close(): void;
 }
 
+export interface ConflictPrompt {
+  isVisible: boolean;
+  overwrite(): void;
+  close(): void;
+}
+
 export interface QuizSaver {
   save(request: SaveRequest): void;
   /** The request in progress. */
   pendingRequest?: SaveRequest;
   error: Error | null;
+  conflictPrompt: ConflictPrompt;
   regradePrompt: RegradePrompt;
 }
 
@@ -45,25 +54,29 @@ export function invalidateQuizQueries(): Promise<void> {
   return invalidateQueryGroups('quizzes', 'courses', 'reports', 'attempts', 'progress');
 }
 
-/** Saves a quiz. A save that would regrade attempts waits for an answer to `regradePrompt`. */
+/** Saves a quiz. A save that would undo a newer one, or regrade attempts, asks first. */
 export function useSaveQuiz({ courseId, quiz, onSaved, onError }: SaveQuizOptions): QuizSaver {
   const { t } = useLingui();
   const [correctedQuestions, setCorrectedQuestions] = useState<QuestionForm[]>([]);
-  const [isPromptVisible, setIsPromptVisible] = useState(false);
+  const [openPrompt, setOpenPrompt] = useState<'conflict' | 'regrade'>();
+  const closePrompt = (): void => setOpenPrompt(undefined);
 
-  async function sendQuiz({
-    form,
-    published,
-    isRegradeConfirmed,
-  }: SaveRequest): Promise<SavedQuiz | null> {
+  /** Returns null if it opened a prompt instead of saving. */
+  async function sendQuiz(request: SaveRequest): Promise<SavedQuiz | null> {
+    const { form, published } = request;
     if (!quiz) return createQuiz(courseId, form, published);
-    // The key may have changed on another phone, so the cached quiz cannot decide this.
-    const questions = isRegradeConfirmed
-      ? []
-      : findCorrectedQuestions(await fetchQuiz(quiz.id), form);
+    if (request.isRegradeConfirmed) return replaceQuiz(form, published);
+
+    // The quiz may have changed on another phone, so the cached copy cannot decide this.
+    const storedQuiz = await fetchQuiz(quiz.id);
+    if (isFormStale(form, storedQuiz) && !request.isOverwriteConfirmed) {
+      setOpenPrompt('conflict');
+      return null;
+    }
+    const questions = findCorrectedQuestions(storedQuiz, form);
     if (questions.length === 0) return replaceQuiz(form, published);
     setCorrectedQuestions(questions);
-    setIsPromptVisible(true);
+    setOpenPrompt('regrade');
     return null;
   }
 
@@ -81,14 +94,20 @@ export function useSaveQuiz({ courseId, quiz, onSaved, onError }: SaveQuizOption
       if (!savedQuiz) return;
       showToast(describeSave(savedQuiz));
       queryClient.setQueryData(getEditableQuizKey(savedQuiz.id), savedQuiz);
+      await cacheCourseQuiz(savedQuiz);
       void invalidateQuizQueries();
       await onSaved();
     },
     onError,
   });
 
-  function resumeSave(detachedQuestions: QuestionForm[]): void {
-    setIsPromptVisible(false);
+  function confirmOverwrite(): void {
+    closePrompt();
+    if (variables && !isPending) mutate({ ...variables, isOverwriteConfirmed: true });
+  }
+
+  function confirmKeyChange(detachedQuestions: QuestionForm[]): void {
+    closePrompt();
     if (!variables || isPending) return;
     const form = detachQuestions(variables.form, detachedQuestions);
     mutate({ ...variables, form, isRegradeConfirmed: true });
@@ -99,14 +118,19 @@ export function useSaveQuiz({ courseId, quiz, onSaved, onError }: SaveQuizOption
     save: mutate,
     pendingRequest: isPending ? variables : undefined,
     error,
+    conflictPrompt: {
+      isVisible: openPrompt === 'conflict',
+      overwrite: confirmOverwrite,
+      close: closePrompt,
+    },
     regradePrompt: {
-      isVisible: isPromptVisible,
+      isVisible: openPrompt === 'regrade',
       questionNumbers: correctedQuestions.map(
         ({ key }) => promptedQuestions.findIndex((question) => question.key === key) + 1,
       ),
-      regrade: () => resumeSave([]),
-      saveAsNewQuestions: () => resumeSave(correctedQuestions),
-      close: () => setIsPromptVisible(false),
+      regrade: () => confirmKeyChange([]),
+      saveAsNewQuestions: () => confirmKeyChange(correctedQuestions),
+      close: closePrompt,
     },
   };
 }

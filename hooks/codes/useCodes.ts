@@ -1,13 +1,12 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import dayjs, { type Dayjs } from 'dayjs';
+import { type InfiniteData, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { Dayjs } from 'dayjs';
 import { type PagedQuery, usePagedQuery } from '@/hooks/app/usePagedQuery';
 import { api } from '@/lib/api/client';
-import { shareCsvReply } from '@/lib/api/export-csv';
-import { invalidateQueryGroups } from '@/lib/api/query-client';
+import { exportCsv } from '@/lib/api/export-csv';
+import { invalidateQueryGroups, queryClient } from '@/lib/api/query-client';
 import type { Schemas } from '@/lib/api/types';
 import type { CodeState, SubscriptionCode } from '@/lib/codes/descriptions';
-
-const EXPORT_TIMEOUT_MS = 120_000;
+import { refreshTeacherCourse } from '@/lib/editor/course-cache';
 
 export interface CodeFilter {
   search: string;
@@ -21,8 +20,21 @@ export interface CodeBatchOptions {
   expiryDay: Dayjs | null;
 }
 
-function refreshCodes(): void {
-  void invalidateQueryGroups('codes', 'courses', 'reports');
+/** Refetching takes one request for each loaded page, so the changed row does not wait for it. */
+async function cacheCode(changedCode: SubscriptionCode): Promise<void> {
+  const filters = { queryKey: ['codes', changedCode.courseId] } as const;
+  await queryClient.cancelQueries(filters);
+  queryClient.setQueriesData<InfiniteData<Schemas['CodePage']>>(
+    filters,
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          items: page.items.map((code) => (code.id === changedCode.id ? changedCode : code)),
+        })),
+      },
+  );
 }
 
 export function useCodes(
@@ -50,7 +62,10 @@ export function useGenerateCodes(
         path: { id: courseId },
         body: { ...limits, expiresAt: expiryDay?.endOf('day').toISOString() },
       }),
-    onSuccess: refreshCodes,
+    onSuccess: () => {
+      void invalidateQueryGroups('codes');
+      refreshTeacherCourse(courseId);
+    },
   });
 }
 
@@ -59,14 +74,7 @@ export function useExportCodes(
   courseId: string,
 ): UseMutationResult<void, Error, { batchId?: string }> {
   return useMutation({
-    mutationFn: async ({ batchId }: { batchId?: string }) => {
-      const csv = await api.get('/courses/{id}/codes/export', {
-        path: { id: courseId },
-        query: { batchId, utcOffsetMin: dayjs().utcOffset() },
-        timeoutMs: EXPORT_TIMEOUT_MS,
-      });
-      await shareCsvReply(`mirqat-codes-${dayjs().format('YYYY-MM-DD-HHmm')}.csv`, csv);
-    },
+    mutationFn: (filter: { batchId?: string }) => exportCsv('codes', courseId, filter),
   });
 }
 
@@ -77,6 +85,10 @@ export function useChangeCode(
 ): UseMutationResult<SubscriptionCode, Error, string> {
   return useMutation({
     mutationFn: (id: string) => api.post(`/codes/{id}/${change}`, { path: { id } }),
-    onSuccess: refreshCodes,
+    onSuccess: async (code) => {
+      await cacheCode(code);
+      void invalidateQueryGroups('codes', 'reports');
+      refreshTeacherCourse(code.courseId);
+    },
   });
 }

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useErrorToast } from '@/hooks/app/useErrorToast';
 import { api } from '@/lib/api/client';
+import { invalidateQueryGroups } from '@/lib/api/query-client';
 import type { Schemas } from '@/lib/api/types';
 import { updateCachedCourse } from '@/lib/editor/course-cache';
 import type { CourseFormValues } from '@/lib/editor/course-form';
@@ -8,8 +9,9 @@ import { uploadImage } from '@/lib/images';
 
 type Course = Schemas['Course'];
 
-function cacheCourse(savedCourse: Course): Promise<void> {
-  return updateCachedCourse(savedCourse.id, (course) => ({ ...course, ...savedCourse }));
+async function cacheCourse(savedCourse: Course): Promise<void> {
+  await updateCachedCourse(savedCourse.id, (course) => ({ ...course, ...savedCourse }));
+  void invalidateQueryGroups('courses');
 }
 
 /** Returns the new cover's key, null for no cover, or undefined to keep the stored one. */
@@ -37,12 +39,11 @@ export function useSaveCourse(
   });
 }
 
-export function useSetPublished(courseId: string): UseMutationResult<Course, Error, boolean> {
-  const showError = useErrorToast();
+export function useSetPublished(courseId: string): UseMutationResult<Course, unknown, boolean> {
   return useMutation({
     mutationFn: (published: boolean) =>
       api.patch('/courses/{id}', { path: { id: courseId }, body: { published } }),
     onSuccess: cacheCourse,
-    onError: (error) => showError(error),
+    onError: useErrorToast(),
   });
 }

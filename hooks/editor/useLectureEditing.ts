@@ -1,18 +1,21 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { api } from '@/lib/api/client';
+import { invalidateQueryGroups } from '@/lib/api/query-client';
 import { type CourseLecture, updateCachedLectures } from '@/lib/editor/course-cache';
+import { renumberLectures } from '@/lib/editor/lecture-order';
 import { dropTargetUploads } from '@/lib/uploads/queue';
 
 type LectureChanges = Partial<Pick<CourseLecture, 'title' | 'isFree'>>;
 
-function cacheLectureChanges(
+async function cacheLectureChanges(
   courseId: string,
   id: string,
   changes: Partial<CourseLecture>,
 ): Promise<void> {
-  return updateCachedLectures(courseId, (lectures) =>
+  await updateCachedLectures(courseId, (lectures) =>
     lectures.map((lecture) => (lecture.id === id ? { ...lecture, ...changes } : lecture)),
   );
+  void invalidateQueryGroups('courses');
 }
 
 export function useUpdateLecture(
@@ -40,11 +43,12 @@ export function useDeleteLecture(
 ): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () => api.delete('/lectures/{id}', { path: { id } }),
-    onSuccess: () => {
+    onSuccess: async () => {
       void dropTargetUploads(id);
-      return updateCachedLectures(courseId, (lectures) =>
-        lectures.filter((lecture) => lecture.id !== id),
+      await updateCachedLectures(courseId, (lectures) =>
+        renumberLectures(lectures.filter((lecture) => lecture.id !== id)),
       );
+      void invalidateQueryGroups('courses', 'reports');
     },
   });
 }

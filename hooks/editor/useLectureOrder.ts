@@ -4,10 +4,14 @@ import { useMemo, useState } from 'react';
 import { api } from '@/lib/api/client';
 import { describeError } from '@/lib/api/error-messages';
 import { getErrorCode } from '@/lib/api/errors';
-import { invalidateQueryGroups } from '@/lib/api/query-client';
 import type { Schemas } from '@/lib/api/types';
-import { type CourseLecture, updateCachedLectures } from '@/lib/editor/course-cache';
-import { applyLectureOrder, moveItem } from '@/lib/editor/lecture-order';
+import { moveItem } from '@/lib/arrays';
+import {
+  type CourseLecture,
+  refreshTeacherCourse,
+  updateCachedLectures,
+} from '@/lib/editor/course-cache';
+import { applyLectureOrder } from '@/lib/editor/lecture-order';
 import { playResultHaptic } from '@/lib/haptics';
 import { showToast } from '@/lib/toast';
 
@@ -30,10 +34,12 @@ export function useLectureOrder(course: Schemas['CourseDetail']): LectureOrder {
     scope: { id: `lecture-order:${course.id}` },
     mutationFn: (lectureIds: string[]) =>
       api.put('/courses/{id}/lecture-order', { path: { id: course.id }, body: { lectureIds } }),
-    onSuccess: (_reply, lectureIds) =>
-      updateCachedLectures(course.id, (savedLectures) =>
+    onSuccess: async (_reply, lectureIds) => {
+      await updateCachedLectures(course.id, (savedLectures) =>
         applyLectureOrder(savedLectures, lectureIds),
-      ),
+      );
+      refreshTeacherCourse(course.id);
+    },
     onError: (error) => {
       const reason =
         getErrorCode(error) === 'lecture_order_stale'
@@ -41,7 +47,7 @@ export function useLectureOrder(course: Schemas['CourseDetail']): LectureOrder {
           : describeError(i18n, error);
       showToast(t`The new order wasn't saved. ${reason}`, 'danger');
       playResultHaptic(false);
-      void invalidateQueryGroups('courses');
+      refreshTeacherCourse(course.id);
     },
   });
 

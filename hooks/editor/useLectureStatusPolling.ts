@@ -5,19 +5,18 @@ import type { Schemas } from '@/lib/api/types';
 
 const POLL_INTERVAL_MS = 5000;
 
-/** Refetches the course while the screen is shown and a lecture is uploading or processing. */
+/** Refetches the course while the screen is shown and a lecture is processing. */
 export function useLectureStatusPolling({
   data,
   refetch,
 }: UseQueryResult<Schemas['CourseDetail']>): void {
   const isScreenActive = useIsScreenActive();
-  const hasPendingLecture = data?.lectures.some(
-    ({ status }) => status === 'uploading' || status === 'processing',
-  );
+  // A lecture can await its video for days. This phone's upload queue reports its own changes.
+  const isProcessing = data?.lectures.some(({ status }) => status === 'processing');
 
   useEffect(() => {
-    if (!isScreenActive || !hasPendingLecture) return undefined;
+    if (!isScreenActive || !isProcessing) return undefined;
     const timer = setInterval(() => refetch({ cancelRefetch: false }), POLL_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isScreenActive, hasPendingLecture, refetch]);
+  }, [isScreenActive, isProcessing, refetch]);
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 interface Selection<Item> {
   item: Item;
@@ -9,8 +9,9 @@ interface Selection<Item> {
 /** The row whose sheets are shown. It stays selected while they animate out. */
 export function useSelection<Item>(): [Selection<Item> | null, (item: Item) => void] {
   const [selection, setSelection] = useState<Selection<Item> | null>(null);
-  return [
-    selection,
-    (item) => setSelection((previous) => ({ item, key: (previous?.key ?? 0) + 1 })),
-  ];
+  const selectItem = useCallback(
+    (item: Item) => setSelection((previous) => ({ item, key: (previous?.key ?? 0) + 1 })),
+    [],
+  );
+  return [selection, selectItem];
 }

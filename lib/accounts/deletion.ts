@@ -4,7 +4,7 @@ import { api } from '../api/client';
 import { ApiError, isRefusal } from '../api/errors';
 import { endSession, sessionStore } from '../session/store';
 import { deleteUserRecords } from '../storage/collection';
-import { deleteUploadFiles } from '../uploads/queue';
+import { deleteUploadFiles } from '../uploads/jobs';
 
 /** The id of the user whose deletion was requested and whose data is still on this phone. */
 const DELETING_USER_KEY = 'deletingUserId';

@@ -1,5 +1,4 @@
 // The server enforces the same limits. Lengths count Unicode code points.
-export const MAX_TITLE_LENGTH = 120;
 export const MAX_TEXT_LENGTH = 2000;
 export const MAX_OPTION_LENGTH = 500;
 export const MIN_OPTION_COUNT = 2;

@@ -20,6 +20,8 @@ export interface QuestionForm {
 export interface QuizForm {
   /** Generated here for a new quiz, so a repeated request cannot create a second one. */
   id: string;
+  /** The `updatedAt` of the saved quiz on which editing began. A new quiz has none. */
+  baseUpdatedAt?: string;
   title: string;
   timeLimitSec: number | null;
   questions: QuestionForm[];
@@ -45,6 +47,7 @@ export function createQuizForm(quiz?: Quiz): QuizForm {
     return { id: randomUUID(), title: '', timeLimitSec: null, questions: [createQuestion()] };
   return {
     id: quiz.id,
+    baseUpdatedAt: quiz.updatedAt,
     title: quiz.title,
     timeLimitSec: quiz.timeLimitSec,
     questions: quiz.questions.map((question) => ({
@@ -65,14 +68,13 @@ export function calculateCapacity(questions: QuestionForm[]): number {
   return MAX_QUESTION_COUNT - questions.filter((question) => !isQuestionBlank(question)).length;
 }
 
-export function sumMarks(questions: QuestionForm[]): number {
+export function sumMarks(questions: { marks: number }[]): number {
   return questions.reduce((sum, { marks }) => sum + marks, 0);
 }
 
-export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
-  const movedItems = [...items];
-  movedItems.splice(toIndex, 0, ...movedItems.splice(fromIndex, 1));
-  return movedItems;
+/** True if `quiz` was saved after the editing of `form` began, so saving `form` would undo that. */
+export function isFormStale(form: QuizForm, quiz: Quiz): boolean {
+  return form.baseUpdatedAt !== quiz.updatedAt;
 }
 
 /** The same option stays correct. If it is the removed one, none is. */

@@ -1,8 +1,7 @@
 import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import { formatCount } from '../format/numbers';
-import { countCharacters } from '../typed-input';
-import { MAX_OPTION_LENGTH, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from './limits';
+import { validateLength } from '../validation';
+import { MAX_OPTION_LENGTH, MAX_TEXT_LENGTH } from './limits';
 import type { QuestionForm } from './quiz-form';
 
 export interface QuestionErrors {
@@ -10,17 +9,6 @@ export interface QuestionErrors {
   options: (string | undefined)[];
   isCorrectOptionMissing: boolean;
   explanation?: string;
-}
-
-function validateLength(i18n: I18n, text: string, maxLength: number): string | undefined {
-  if (countCharacters(text) <= maxLength) return undefined;
-  const limit = formatCount(maxLength);
-  return i18n.t(msg`This is too long. The limit is ${limit} characters.`);
-}
-
-export function validateTitle(i18n: I18n, title: string): string | undefined {
-  if (!title.trim()) return i18n.t(msg`Enter a title for the quiz.`);
-  return validateLength(i18n, title, MAX_TITLE_LENGTH);
 }
 
 /** The message for each field at fault, or undefined for a valid question. */

@@ -1,11 +1,20 @@
-import { invalidateQueryGroups, queryClient } from '../api/query-client';
+import { queryClient } from '../api/query-client';
 import type { Schemas } from '../api/types';
+import { sumMarks } from '../builder/quiz-form';
 import { COURSE_DETAIL_KEY } from '../courses/queries';
 
 type CourseDetail = Schemas['CourseDetail'];
 export type CourseLecture = Schemas['CourseLecture'];
 
-/** Shows a saved change at once, without waiting for the refetch that follows. */
+export const DASHBOARD_KEY = ['courses', 'dashboard'] as const;
+
+/** Reloads the Dashboard and one course. Use it for a change that the catalogue does not show. */
+export function refreshTeacherCourse(courseId: string): void {
+  void queryClient.invalidateQueries({ queryKey: DASHBOARD_KEY });
+  void queryClient.invalidateQueries({ queryKey: [...COURSE_DETAIL_KEY, courseId] });
+}
+
+/** Shows a saved change at once, without waiting for the refetch that the caller then starts. */
 export async function updateCachedCourse(
   courseId: string,
   update: (course: CourseDetail) => CourseDetail,
@@ -14,7 +23,6 @@ export async function updateCachedCourse(
   // A fetch that began before the change would otherwise undo it.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData<CourseDetail>(queryKey, (course) => course && update(course));
-  void invalidateQueryGroups('courses');
 }
 
 export function updateCachedLectures(
@@ -25,4 +33,32 @@ export function updateCachedLectures(
     ...course,
     lectures: update(course.lectures),
   }));
+}
+
+/** Adds a saved quiz to its course's list, or updates its row. */
+export function cacheCourseQuiz(quiz: Schemas['EditableQuiz']): Promise<void> {
+  const { id, title, published, timeLimitSec, questions } = quiz;
+  const summary = {
+    id,
+    title,
+    published,
+    timeLimitSec,
+    questionCount: questions.length,
+    maxScore: sumMarks(questions),
+  };
+  return updateCachedCourse(quiz.courseId, (course) => ({
+    ...course,
+    quizzes: course.quizzes.some((listedQuiz) => listedQuiz.id === id)
+      ? course.quizzes.map((listedQuiz) =>
+          listedQuiz.id === id ? { ...listedQuiz, ...summary } : listedQuiz,
+        )
+      : [...course.quizzes, { ...summary, attemptCount: 0, bestPercentage: null }],
+  }));
+}
+
+export function cacheNewLecture({ courseId, ...lecture }: Schemas['Lecture']): Promise<void> {
+  return updateCachedLectures(courseId, (lectures) => [
+    ...lectures.filter(({ id }) => id !== lecture.id),
+    { ...lecture, isNew: false, positionSec: 0, completed: false },
+  ]);
 }

@@ -1,7 +1,7 @@
-export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
-  const reorderedItems = [...items];
-  reorderedItems.splice(toIndex, 0, ...reorderedItems.splice(fromIndex, 1));
-  return reorderedItems;
+export function renumberLectures<Lecture extends { position: number }>(
+  lectures: Lecture[],
+): Lecture[] {
+  return lectures.map((lecture, index) => ({ ...lecture, position: index + 1 }));
 }
 
 /** Sorts and renumbers `lectures` by `lectureIds`. A lecture that is not listed goes last. */
@@ -11,7 +11,7 @@ export function applyLectureOrder<Lecture extends { id: string; position: number
 ): Lecture[] {
   const indexes = new Map(lectureIds.map((id, index) => [id, index]));
   const getIndex = (lecture: Lecture): number => indexes.get(lecture.id) ?? lectureIds.length;
-  return [...lectures]
-    .sort((first, second) => getIndex(first) - getIndex(second))
-    .map((lecture, index) => ({ ...lecture, position: index + 1 }));
+  return renumberLectures(
+    [...lectures].sort((first, second) => getIndex(first) - getIndex(second)),
+  );
 }

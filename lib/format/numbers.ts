@@ -26,3 +26,8 @@ export function formatClock(totalSec: number): string {
   const prefix = hours > 0 ? `${hours}:${padNumber(minutes)}` : String(minutes);
   return isolateLtr(`${prefix}:${padNumber(wholeSec % 60)}`);
 }
+
+/** A tab's or filter's label, such as "Students 1,284". `count` is undefined while it loads. */
+export function appendCount(label: string, count: number | undefined): string {
+  return count === undefined ? label : `${label} ${formatCount(count)}`;
+}

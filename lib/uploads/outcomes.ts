@@ -3,11 +3,13 @@ import { getErrorCode } from '../api/errors';
 import { invalidateQueryGroups } from '../api/query-client';
 import type { Schemas } from '../api/types';
 import { getDeviceServices } from '../device/services';
+import { refreshTeacherCourse } from '../editor/course-cache';
 import { findJob, getJobs, removeJob, updateJob, type UploadJob, type UploadTarget } from './jobs';
 
 /** Reloads the screens that show the status of the target. */
-export function refreshTargetQueries({ targetType }: Pick<UploadTarget, 'targetType'>): void {
-  void invalidateQueryGroups(targetType === 'reel' ? 'reels' : 'courses');
+export function refreshTargetQueries({ courseId }: Pick<UploadTarget, 'courseId'>): void {
+  if (courseId) refreshTeacherCourse(courseId);
+  else void invalidateQueryGroups('reels');
 }
 
 /** Records what the server says became of a completed upload. */
@@ -25,7 +27,9 @@ export async function recordOutcome(job: UploadJob, upload: Schemas['Upload']): 
     const state = status === 'ready' ? 'done' : 'processing';
     await updateJob(job.id, { state, bytesSent: job.totalBytes });
   }
-  refreshTargetQueries(job);
+  // A ready lecture also changes the counts in the catalogue.
+  if (job.targetType === 'lecture' && status === 'ready') void invalidateQueryGroups('courses');
+  else refreshTargetQueries(job);
 }
 
 /** Asks the server about each job that is processing. A failed request waits for the next call. */

@@ -20,8 +20,6 @@ import type { PickedFile } from './pickers';
 import { publishTransfer, transferStore } from './progress';
 import { transferJob } from './transfer';
 
-export { deleteUploadFiles } from './jobs';
-
 function canRun(job: UploadJob | undefined): boolean {
   return job?.state === 'queued' && onlineManager.isOnline();
 }

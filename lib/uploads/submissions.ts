@@ -1,5 +1,6 @@
 import { api } from '../api/client';
-import { refreshTargetQueries } from './outcomes';
+import { invalidateQueryGroups } from '../api/query-client';
+import { cacheNewLecture, refreshTeacherCourse } from '../editor/course-cache';
 import type { PickedFile } from './pickers';
 import { dropTargetUploads, enqueueUpload } from './queue';
 
@@ -28,12 +29,13 @@ export async function submitLecture(
   const lecture = await api.post('/courses/{id}/lectures', { path: { id: courseId }, body });
   try {
     await enqueueLectureFiles(courseId, lecture, files);
+    await cacheNewLecture(lecture);
   } catch (error) {
     await dropTargetUploads(lecture.id);
     await api.delete('/lectures/{id}', { path: { id: lecture.id } });
     throw error;
   } finally {
-    refreshTargetQueries({ targetType: 'lecture' });
+    refreshTeacherCourse(courseId);
   }
 }
 
@@ -46,6 +48,6 @@ export async function submitReel(caption: string, title: string, video: PickedFi
     await api.delete('/reels/{id}', { path: { id: reel.id } });
     throw error;
   } finally {
-    refreshTargetQueries({ targetType: 'reel' });
+    void invalidateQueryGroups('reels');
   }
 }

@@ -1,9 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { quizDrafts } from '@/lib/builder/drafts';
+import { mockDashboard } from '../dashboard/support';
+import { createCourseDetail } from '../editor/support';
 import { getRequests, mockRoute } from '../support/mock-api';
 import { killApp, renderApp } from '../support/render-app';
 import { signInTeacher } from '../support/users';
 import { createStoredQuiz } from './support';
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('@/lib/images', () => ({
+  ...jest.requireActual('@/lib/images'),
+  compressImage: async () => ({ base64: 'AAAA', width: 1, height: 1 }),
+}));
 
 const NEW_QUIZ_PATH = '/teacher/quizzes/new?courseId=course-1';
 const EDIT_PATH = '/teacher/quizzes/quiz-1/edit';
@@ -13,6 +22,7 @@ const REPLACE_ROUTE = 'PUT /quizzes/quiz-1';
 let teacher;
 beforeEach(async () => {
   teacher = await signInTeacher();
+  mockDashboard();
   mockRoute('GET /quizzes/quiz-1', createStoredQuiz());
   mockRoute(REPLACE_ROUTE, createStoredQuiz({ regradedAttemptCount: 0 }));
 });
@@ -34,12 +44,16 @@ async function waitForSavedQuestions() {
   return getRequests(REPLACE_ROUTE)[0].body.questions;
 }
 
-async function writeNewQuiz() {
-  await renderApp(NEW_QUIZ_PATH);
+async function fillQuizForm() {
   await typeText('Quiz title', 'Induction');
   await typeText('Question text', 'Unit of inductance?');
   for (const letter of 'ABCD') await typeText(`Option ${letter}`, `Unit ${letter}`);
   fireEvent.press(screen.getByRole('radio', { name: 'Option C is correct' }));
+}
+
+async function writeNewQuiz() {
+  await renderApp(NEW_QUIZ_PATH);
+  await fillQuizForm();
 }
 
 describe('unsaved work', () => {
@@ -77,6 +91,17 @@ describe('unsaved work', () => {
     expect(await screen.findByLabelText('Quiz title')).toHaveDisplayValue('');
   });
 
+  test("the Course Editor lists a new quiz's draft", async () => {
+    await writeNewQuiz();
+    await waitForDraftCount(1);
+    killApp();
+
+    mockRoute('GET /courses/course-1', createCourseDetail({ id: 'course-1' }));
+    await renderApp('/teacher/courses/course-1');
+    fireEvent.press(await screen.findByRole('tab', { name: /Quizzes/ }));
+    expect(await screen.findByRole('button', { name: /Induction/ })).toHaveTextContent(/Not saved/);
+  });
+
   test('a failed create is retried with the same id, and success removes the draft', async () => {
     await writeNewQuiz();
     await pressButton('Publish the quiz');
@@ -90,6 +115,18 @@ describe('unsaved work', () => {
     expect(firstRequest.body.id).toBeDefined();
     expect(secondRequest.body.id).toBe(firstRequest.body.id);
   });
+});
+
+test('a new quiz is in the Course Editor before the refetch answers', async () => {
+  mockRoute('GET /courses/course-1', createCourseDetail({ id: 'course-1' }));
+  mockRoute(CREATE_ROUTE, createStoredQuiz({ title: 'Induction' }));
+  await renderApp('/teacher/courses/course-1');
+  fireEvent.press(await screen.findByRole('tab', { name: /Quizzes/ }));
+  mockRoute('GET /courses/course-1', () => new Promise(() => {}));
+  await pressButton('New quiz');
+  await fillQuizForm();
+  await pressButton('Publish the quiz');
+  expect(await screen.findByRole('button', { name: 'Statistics for Induction' })).toBeOnTheScreen();
 });
 
 describe('editing', () => {
@@ -134,6 +171,22 @@ describe('editing', () => {
     expect(getRequests('DELETE /quizzes/quiz-1')).toHaveLength(1);
   });
 
+  test('a failed image upload is retried without choosing the image again', async () => {
+    launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///diagram.jpg' }] });
+    await renderApp(EDIT_PATH);
+    await pressButton(/^Question 1/);
+    await pressButton('Add an image');
+    await pressButton('Choose from gallery');
+    await screen.findByText(/The image wasn't uploaded/);
+
+    mockRoute('POST /images', { key: 'image-1' });
+    await pressButton(/The image wasn't uploaded/);
+    await screen.findByRole('button', { name: 'Remove the image' });
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Save changes' })).toBeEnabled());
+    await pressButton('Save changes');
+    expect((await waitForSavedQuestions())[0].imageKey).toBe('image-1');
+  });
+
   test('a quiz of 200 questions renders only the first rows', async () => {
     const [question] = createStoredQuiz().questions;
     const questions = Array.from({ length: 200 }, (_, index) => ({ ...question, id: `q${index}` }));
@@ -169,14 +222,51 @@ describe('changing the correct option', () => {
     await pressButton('Save as a new question');
     expect((await waitForSavedQuestions()).map(({ id }) => id)).toEqual(['question-1', undefined]);
   });
+});
 
-  test('a key that changed on another phone is not reverted without asking', async () => {
+describe('a quiz that was saved on another phone', () => {
+  function mockNewerQuiz() {
+    const quiz = createStoredQuiz({ title: 'Newer', updatedAt: '2027-01-02T00:00:00.000Z' });
+    mockRoute('GET /quizzes/quiz-1', quiz);
+    return quiz;
+  }
+
+  async function editTitle() {
     await renderApp(EDIT_PATH);
     await typeText('Quiz title', 'Edited');
-    const quiz = createStoredQuiz();
-    quiz.questions[0].correctIndex = 2;
-    mockRoute('GET /quizzes/quiz-1', quiz);
+    await waitForDraftCount(1);
+  }
+
+  test('is not overwritten before the teacher confirms', async () => {
+    await editTitle();
+    mockNewerQuiz();
     await pressButton('Save changes');
+    await screen.findByText('This quiz has a newer version');
+    expect(getRequests(REPLACE_ROUTE)).toEqual([]);
+  });
+
+  test('is overwritten after the teacher confirms', async () => {
+    await editTitle();
+    mockNewerQuiz();
+    await pressButton('Save changes');
+    await pressButton('Replace it with my version');
+    await waitForDraftCount(0);
+    expect(getRequests(REPLACE_ROUTE)).toMatchObject([{ body: { title: 'Edited' } }]);
+  });
+
+  test('is reported when an older draft is offered', async () => {
+    await editTitle();
+    killApp();
+    mockNewerQuiz();
+    await renderApp(EDIT_PATH);
+    expect(await screen.findByText(/A newer version of this quiz was saved/)).toBeOnTheScreen();
+  });
+
+  test('does not have its key reverted without asking', async () => {
+    await editTitle();
+    mockNewerQuiz().questions[0].correctIndex = 2;
+    await pressButton('Save changes');
+    await pressButton('Replace it with my version');
     expect(await screen.findByText('You changed the correct answer')).toBeOnTheScreen();
   });
 });

@@ -7,6 +7,7 @@ export function createStoredQuiz(overrides = {}) {
     published: true,
     hasAttempts: true,
     createdAt: '2027-01-01T00:00:00.000Z',
+    updatedAt: '2027-01-01T00:00:00.000Z',
     questions: ['Unit of capacitance?', 'Unit of resistance?'].map((text, index) => ({
       id: `question-${index + 1}`,
       text,

@@ -10,6 +10,10 @@ jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 async function openRedeem(access = 'not_enrolled') {
   await signIn();
+  // Home lies behind this screen, and stays loading.
+  for (const path of ['/courses', '/subjects', '/me/courses', '/me/continue-watching']) {
+    mockRoute(`GET ${path}`, () => new Promise(() => {}));
+  }
   mockRoute('GET /courses/1', createCourseDetail({ access, hasAccess: access === 'enrolled' }));
   const replaceRoute = jest
     .spyOn(router, 'replace')

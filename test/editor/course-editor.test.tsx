@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addJob } from '@/lib/uploads/jobs';
+import { mockDashboard } from '../dashboard/support';
 import { createErrorReply, getRequests, mockRoute } from '../support/mock-api';
 import { renderApp } from '../support/render-app';
 import { signInTeacher } from '../support/users';
@@ -7,6 +8,7 @@ import { createCourseDetail, createLecture } from './support';
 
 async function openEditor(overrides = {}) {
   const teacher = await signInTeacher();
+  mockDashboard();
   mockRoute('GET /courses/1', createCourseDetail(overrides));
   await renderApp('/teacher/courses/1');
   await screen.findByText('Physics');
@@ -102,4 +104,30 @@ test("a lecture shows the state of this phone's upload", async () => {
     }),
   );
   expect(screen.getByText(/Paused/)).toBeOnTheScreen();
+});
+
+async function confirmMenuAction(title, actionLabel) {
+  fireEvent.press(screen.getByRole('button', { name: `Options for ${title}` }));
+  fireEvent.press(screen.getByRole('button', { name: actionLabel }));
+  await screen.findByRole('button', { name: 'Cancel' });
+  fireEvent.press(screen.getByRole('button', { name: actionLabel }));
+}
+
+test('a removed note leaves its lecture', async () => {
+  await openEditor({ lectures: [createLecture('A', 1, { hasNote: true })] });
+  expect(screen.getByRole('button', { name: /PDF note/ })).toBeOnTheScreen();
+  deferReply('GET /courses/1');
+  mockRoute('DELETE /lectures/A/note', undefined);
+  await confirmMenuAction('A', 'Remove the PDF note');
+  await waitFor(() => expect(screen.queryByText(/PDF note/)).toBeNull());
+  expect(getShownOrder()).toBe('A');
+});
+
+test('the lectures after a deleted one are renumbered before the refetch answers', async () => {
+  await openEditor();
+  deferReply('GET /courses/1');
+  mockRoute('DELETE /lectures/A', undefined);
+  await confirmMenuAction('A', 'Delete lecture');
+  await waitFor(() => expect(getShownOrder()).toBe('BC'));
+  expect(screen.getAllByText(/^\d$/).map(({ props }) => props.children)).toEqual([1, 2]);
 });

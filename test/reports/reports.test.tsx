@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDeviceServices } from '@/lib/device/services';
+import { mockDashboard } from '../dashboard/support';
 import { getRequests, mockRoute } from '../support/mock-api';
 import { renderApp } from '../support/render-app';
 import { signInTeacher } from '../support/users';
@@ -20,6 +21,7 @@ const STUDENT = {
 
 beforeEach(async () => {
   await signInTeacher();
+  mockDashboard();
   mockRoute(STUDENTS_ROUTE, { items: [STUDENT], nextCursor: null, totalCount: 1 });
   mockRoute('GET /courses/course-1/quizzes', { items: [], nextCursor: null, totalCount: 0 });
 });

@@ -1,12 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { endSession } from '@/lib/session/store';
-import { getJobs, jobStore } from '@/lib/uploads/jobs';
+import { deleteUploadFiles, getJobs, jobStore } from '@/lib/uploads/jobs';
 import { listParts, PART_BYTES } from '@/lib/uploads/parts';
 import { transferStore } from '@/lib/uploads/progress';
 import {
   cancelUpload,
-  deleteUploadFiles,
   dropTargetUploads,
   enqueueUpload,
   pauseUpload,

@@ -2,9 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { UploadSummary } from '@/components/uploads/UploadSummary';
 import { endSession } from '@/lib/session/store';
 import { MEBIBYTE } from '@/lib/uploads/file-size';
+import { getJobs } from '@/lib/uploads/jobs';
+import { publishTransfer } from '@/lib/uploads/progress';
 import { enqueueUpload, runUploadQueue } from '@/lib/uploads/queue';
+import { createCourseDetail } from '../editor/support';
 import { getRequests, mockRoute } from '../support/mock-api';
 import { renderApp } from '../support/render-app';
 import { signInTeacher } from '../support/users';
@@ -19,7 +23,13 @@ jest.mock('expo-keep-awake', () => ({
 }));
 
 const UPLOAD_PATH = '/teacher/courses/course-1/upload';
-const LECTURE = { id: 'lecture-1', title: 'Capacitors', status: 'ready', hasNote: false };
+const LECTURE = {
+  courseId: 'course-1',
+  id: 'lecture-1',
+  title: 'Capacitors',
+  status: 'ready',
+  hasNote: false,
+};
 
 let uploads;
 
@@ -81,6 +91,20 @@ describe('Lecture Upload', () => {
       ['note', 'lecture-1'],
       ['lecture', 'lecture-1'],
     ]);
+  });
+
+  test('the new lecture is in the Course Editor before the refetch answers', async () => {
+    mockRoute('GET /courses/course-1', createCourseDetail({ id: 'course-1', lectures: [] }));
+    await renderApp('/teacher/courses/course-1');
+    await screen.findByText('No lectures yet');
+    mockRoute('GET /courses/course-1', () => new Promise(() => {}));
+    await pressButton('Add a lecture');
+    await chooseVideo();
+    fireEvent.changeText(screen.getByLabelText('Lecture title'), 'Capacitors');
+    await pressButton('Upload lecture');
+    await screen.findByText('Uploaded. Preparing the video…');
+    await pressButton('Back');
+    expect(await screen.findByRole('button', { name: 'Options for Capacitors' })).toBeOnTheScreen();
   });
 
   test('an empty form shows an error under each required field', async () => {
@@ -177,6 +201,20 @@ describe('Upload Queue', () => {
     await openQueueWithUpload();
     await pressButton('Pause upload');
     expect(await screen.findByText(/10 \/ 30 MB.*Paused/)).toBeOnTheScreen();
+  });
+
+  test('progress re-renders the summary but not the card around it', async () => {
+    getPartStore().holdCall(2);
+    await openQueueWithUpload();
+    await screen.findByText(/\/ 30 MB/);
+    const getSummaryProps = () => screen.UNSAFE_getByType(UploadSummary).props;
+    const initialProps = getSummaryProps();
+
+    act(() => publishTransfer(getJobs()[0], { bytesSent: 15 * MEBIBYTE }));
+
+    expect(screen.getByText(/15 \/ 30 MB/)).toBeOnTheScreen();
+    // A render of any ancestor up to the screen would give the summary a new props object.
+    expect(getSummaryProps()).toBe(initialProps);
   });
 
   test('the screen stays awake only while bytes are being sent', async () => {

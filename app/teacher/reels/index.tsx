@@ -36,7 +36,7 @@ export default function MyReelsScreen(): ReactNode {
           <Button
             label={t`New reel`}
             icon="add"
-            onPress={() => router.push('/teacher/reels/new')}
+            onPress={() => router.navigate('/teacher/reels/new')}
           />
         )
       }

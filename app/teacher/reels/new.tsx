@@ -7,16 +7,15 @@ import { useFileField } from '@/hooks/uploads/useFileField';
 import { formatFraction } from '@/lib/format/numbers';
 import { countCharacters } from '@/lib/typed-input';
 import { submitReel } from '@/lib/uploads/submissions';
+import { validateLength } from '@/lib/validation';
 
 const MAX_CAPTION_LENGTH = 200;
 
 export default function ReelUploadScreen(): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const video = useFileField('reel');
   const [caption, setCaption] = useState('');
-  const captionLength = countCharacters(caption);
-  const limit = MAX_CAPTION_LENGTH;
-  const captionError = captionLength > limit ? t`Use at most ${limit} characters.` : undefined;
+  const captionError = validateLength(i18n, caption, MAX_CAPTION_LENGTH);
 
   return (
     <UploadForm
@@ -37,7 +36,7 @@ export default function ReelUploadScreen(): ReactNode {
         placeholder={t`What will students learn from this clip?`}
         value={caption}
         onChangeText={setCaption}
-        hint={formatFraction(captionLength, MAX_CAPTION_LENGTH)}
+        hint={formatFraction(countCharacters(caption), MAX_CAPTION_LENGTH)}
         error={captionError}
         multiline
         style={{ minHeight: 88 }}

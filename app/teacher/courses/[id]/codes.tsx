@@ -88,7 +88,7 @@ export default function CodesScreen(): ReactNode {
             </>
           )
         }
-        renderItem={(code) => <CodeRow code={code} onPress={() => selectCode(code)} />}
+        renderItem={(code) => <CodeRow code={code} onSelect={selectCode} />}
         emptyState={
           isFiltered ? (
             <EmptyState

@@ -14,7 +14,7 @@ import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { UploadQueueButton } from '@/components/uploads/UploadQueueButton';
 import { useCourse } from '@/hooks/courses/useCourse';
 import { useLectureStatusPolling } from '@/hooks/editor/useLectureStatusPolling';
-import { openLectureUpload } from '@/lib/editor/navigation';
+import { openLectureUpload, openNewQuiz } from '@/lib/editor/navigation';
 
 export default function CourseEditorScreen(): ReactNode {
   const { t } = useLingui();
@@ -28,7 +28,7 @@ export default function CourseEditorScreen(): ReactNode {
   const mainAction =
     tab === 'lectures'
       ? { label: t`Add a lecture`, onPress: () => openLectureUpload(id) }
-      : { label: t`New quiz`, onPress: () => router.push(`/teacher/quizzes/new?courseId=${id}`) };
+      : { label: t`New quiz`, onPress: () => openNewQuiz(id) };
 
   return (
     <Screen
@@ -37,8 +37,8 @@ export default function CourseEditorScreen(): ReactNode {
           {isOwner && (
             <IconButton
               icon="eye-outline"
-              label={t`View as a student`}
-              onPress={() => router.push(`/courses/${id}`)}
+              label={t`Open the course page`}
+              onPress={() => router.navigate(`/courses/${id}`)}
             />
           )}
           {isOwner && <UploadQueueButton />}

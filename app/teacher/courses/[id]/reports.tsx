@@ -16,11 +16,8 @@ import {
   useCourseStudents,
   useQuizReports,
 } from '@/hooks/reports/useReportQueries';
-import { formatCount } from '@/lib/format/numbers';
-
-function appendCount(label: string, count: number | undefined): string {
-  return count === undefined ? label : `${label} ${formatCount(count)}`;
-}
+import { openNewQuiz } from '@/lib/editor/navigation';
+import { appendCount } from '@/lib/format/numbers';
 
 export default function StudentProgressScreen(): ReactNode {
   const { t } = useLingui();
@@ -33,7 +30,6 @@ export default function StudentProgressScreen(): ReactNode {
   const studentCount = studentsQuery.data?.pages[0]?.totalCount;
   const quizCount = quizzesQuery.data?.pages[0]?.totalCount;
   const isQuizzesTab = tab === 'quizzes';
-  const createQuiz = (): void => router.push(`/teacher/quizzes/new?courseId=${id}`);
 
   return (
     <Screen
@@ -50,7 +46,9 @@ export default function StudentProgressScreen(): ReactNode {
           )}
         </ScreenHeader>
       }
-      footer={isQuizzesTab && <Button icon="add" label={t`New quiz`} onPress={createQuiz} />}
+      footer={
+        isQuizzesTab && <Button icon="add" label={t`New quiz`} onPress={() => openNewQuiz(id)} />
+      }
     >
       <View className="px-4 pb-3">
         <SegmentedControl
@@ -63,7 +61,7 @@ export default function StudentProgressScreen(): ReactNode {
         />
       </View>
       {isQuizzesTab ? (
-        <QuizzesTab courseId={id} query={quizzesQuery} onCreate={createQuiz} />
+        <QuizzesTab courseId={id} query={quizzesQuery} />
       ) : (
         <StudentsTab
           courseId={id}

@@ -35,7 +35,7 @@ export default function LectureUploadScreen(): ReactNode {
     ? new ApiError(404, 'not_found', `lectureId=${lectureId} is not in courseId=${id}`)
     : new ApiError(403, 'forbidden', `courseId=${id} belongs to another teacher`);
   return (
-    <Screen header={<ScreenHeader title={t`Upload lecture`} />}>
+    <Screen header={<ScreenHeader title={lectureId ? t`Lecture` : t`New lecture`} />}>
       <QueryView
         query={query}
         skeleton={

@@ -26,13 +26,16 @@ export default function QuizStatisticsScreen(): ReactNode {
   return (
     <Screen
       header={
-        <ScreenHeader title={quiz?.title} subtitle={quiz && t`Quiz statistics`}>
+        <ScreenHeader
+          title={quiz?.title ?? t`Quiz statistics`}
+          subtitle={quiz && t`Quiz statistics`}
+        >
           {quiz && (
             <View className="flex-row gap-2">
               <IconButton
                 icon="create-outline"
                 label={t`Edit quiz`}
-                onPress={() => router.push(`/teacher/quizzes/${id}/edit`)}
+                onPress={() => router.navigate(`/teacher/quizzes/${id}/edit`)}
               />
               <IconButton
                 icon="download-outline"

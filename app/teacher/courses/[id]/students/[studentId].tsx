@@ -36,7 +36,7 @@ export default function StudentScreen(): ReactNode {
       header={
         <ScreenHeader
           leading={student && <Avatar name={student.displayName} />}
-          title={student && (student.displayName ?? t`Student`)}
+          title={student?.displayName ?? t`Student`}
           subtitle={student && (lastActive ? t`Last active: ${lastActive}` : t`Not started`)}
         />
       }
