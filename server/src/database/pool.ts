@@ -15,8 +15,9 @@ export function createPool(config: Config, logger: Logger, { listenerCount = 0 }
     // Without TCP probes, a LISTEN connection never notices that the database's host has gone.
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
-    // Compiling a query costs more than any of these short queries saves.
-    options: '-c timezone=UTC -c jit=off',
+    // Compiling a query costs more than any of these short queries saves. The default page cost
+    // assumes a spinning disk, and would turn short index lookups into table scans.
+    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
   });
   const logConnectionError = (error: Error): void => {
     logger.warn({ reason: error.message }, 'PostgreSQL connection lost');

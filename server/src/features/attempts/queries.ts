@@ -86,36 +86,54 @@ export function insertOpenAttempt(
 }
 
 /** What a submission is graded against: the started attempt, or else the quiz as it stands. */
-export interface SubmissionTarget extends QuizAccess, AttemptTiming {
-  attemptId: string | null;
+export interface SubmissionTarget extends AttemptTiming {
+  courseId: string;
   revisionId: string;
 }
 
 /**
  * Locks the user's row so that their submissions get consecutive attempt numbers, and then the quiz
- * row against a correction of the answer key; account deletion uses the same order. The statement's
- * snapshot predates any wait for those locks, so it reads only the attempt's constant columns.
+ * row against a correction of the answer key; account deletion uses the same order.
  */
-export function lockSubmissionTarget(
+const SUBMISSION_LOCKS_SQL = 'FOR NO KEY UPDATE OF users FOR SHARE OF quiz';
+
+/** The snapshot predates any wait for the locks, so this reads only constant columns. */
+export function lockStartedAttempt(
   client: PoolClient,
-  session: Session,
+  userId: string,
   quizId: string,
-  attemptId: string | undefined,
+  attemptId: string,
 ): Promise<SubmissionTarget | undefined> {
   return queryOptionalRow(
     client,
-    `SELECT attempt.id AS "attemptId", ${QUIZ_ACCESS_COLUMNS_SQL},
-       coalesce(attempt.revision_id, quiz.revision_id) AS "revisionId",
-       CASE WHEN attempt.id IS NULL THEN quiz.time_limit_sec ELSE attempt.time_limit_sec END
-         AS "timeLimitSec",
+    `SELECT attempt.course_id AS "courseId", attempt.revision_id AS "revisionId",
+       attempt.time_limit_sec AS "timeLimitSec",
        extract(epoch FROM now() - attempt.started_at) AS "ageSec"
+     FROM attempts attempt
+     JOIN users ON users.id = attempt.user_id
+     JOIN quizzes quiz ON quiz.id = attempt.quiz_id
+     WHERE attempt.id = $3 AND attempt.user_id = $2 AND attempt.quiz_id = $1
+     ${SUBMISSION_LOCKS_SQL}`,
+    [quizId, userId, attemptId],
+  );
+}
+
+/** For a submission without a started attempt. */
+export function lockCurrentQuiz(
+  client: PoolClient,
+  session: Session,
+  quizId: string,
+): Promise<(SubmissionTarget & QuizAccess) | undefined> {
+  return queryOptionalRow(
+    client,
+    `SELECT ${QUIZ_ACCESS_COLUMNS_SQL}, quiz.revision_id AS "revisionId",
+       quiz.time_limit_sec AS "timeLimitSec", NULL AS "ageSec"
      FROM quizzes quiz
      JOIN courses course ON course.id = quiz.course_id
      JOIN users ON users.id = $2
-     LEFT JOIN attempts attempt ON attempt.id = $4 AND attempt.user_id = $2 AND attempt.quiz_id = $1
      WHERE quiz.id = $1
-     FOR NO KEY UPDATE OF users FOR SHARE OF quiz`,
-    [quizId, session.userId, session.installId, attemptId],
+     ${SUBMISSION_LOCKS_SQL}`,
+    [quizId, session.userId, session.installId],
   );
 }
 

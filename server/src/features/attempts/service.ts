@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import { runInTransaction } from '../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../http/errors.ts';
 import { calculatePercentage } from '../../lib/percentage.ts';
@@ -10,11 +10,13 @@ import { calculateMaxScore, findAnswerError, gradeAnswers } from './grading.ts';
 import {
   type AttemptRow,
   insertOpenAttempt,
-  lockSubmissionTarget,
+  lockCurrentQuiz,
+  lockStartedAttempt,
   type QuizAccess,
   selectQuestions,
   selectQuiz,
   selectSubmittedAttempt,
+  type SubmissionTarget,
   upsertSubmission,
 } from './queries.ts';
 import type { AttemptResult, QuizOverview, StartedAttempt, Submission } from './schemas.ts';
@@ -77,6 +79,23 @@ export async function startAttempt(
   return { ...attempt, quizId, quizTitle, courseId, timeLimitSec, questions };
 }
 
+async function lockSubmissionTarget(
+  client: PoolClient,
+  session: Session,
+  quizId: string,
+  attemptId: string | undefined,
+): Promise<SubmissionTarget> {
+  if (attemptId === undefined) {
+    const quiz = await lockCurrentQuiz(client, session, quizId);
+    assertQuizAccess(quiz, quizId);
+    return quiz;
+  }
+  // A started attempt needs ownership only, so no later change of access can cost its answers.
+  const attempt = await lockStartedAttempt(client, session.userId, quizId, attemptId);
+  if (!attempt) throw createNotFoundError('Attempt', attemptId);
+  return attempt;
+}
+
 /** Grades and stores a submission. Repeating one returns the result that was stored first. */
 export function submitAttempt(
   pool: Pool,
@@ -86,9 +105,6 @@ export function submitAttempt(
 ): Promise<AttemptResult> {
   return runInTransaction(pool, async (client) => {
     const target = await lockSubmissionTarget(client, session, quizId, attemptId);
-    // A started attempt needs ownership only, so no later change of access can cost its answers.
-    if (attemptId === undefined) assertQuizAccess(target, quizId);
-    else if (!target?.attemptId) throw createNotFoundError('Attempt', attemptId);
 
     // Read after the lock, so a correction that committed meanwhile supplies the key.
     const questions = await selectQuestions(client, target.revisionId);
