@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
-import { expect, test, vi } from 'vitest';
-import { runInTransaction } from '../../src/database/transaction.ts';
+import { expect, test } from 'vitest';
 import { getImagePath } from '../../src/features/images/files.ts';
 import { storeImage } from '../../src/features/images/service.ts';
 import { getVideoKey, resolveKey } from '../../src/features/media/storage.ts';
 import { enqueueJob } from '../../src/jobs/enqueue.ts';
 import { LAST_WRONG, submitAnswers } from '../attempts/support.ts';
 import { openThread, sendMessage } from '../chat/support.ts';
+import { editQuestion } from '../quizzes/support.ts';
 import {
   addDevice,
   createClass,
@@ -19,6 +19,7 @@ import {
   enrollStudent,
 } from '../support/factories.ts';
 import { createPng, uploadImage } from '../support/images.ts';
+import { holdLock, waitUntilBlocked } from '../support/locks.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { findTablesContaining, requestCode, signIn } from './support.ts';
@@ -43,19 +44,14 @@ async function sendInThread(sender, student, course, content) {
 /** Queues `requests` on the user's row lock, so that they reach it in the given order. */
 async function raceRequests(user, requests) {
   const responses = [];
-  const countWaiting = async () => {
-    const rows = await server.query(
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-    );
-    return rows.length;
-  };
-  await runInTransaction(pool, async (client) => {
-    await client.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [user.id]);
-    for (const request of requests) {
-      responses.push(request.then((response) => response.status));
-      await vi.waitUntil(async () => (await countWaiting()) === responses.length, 30_000);
-    }
-  });
+  const releaseLock = await holdLock(server, 'SELECT FROM users WHERE id = $1 FOR UPDATE', [
+    user.id,
+  ]);
+  for (const request of requests) {
+    responses.push(request.then((response) => response.status));
+    await waitUntilBlocked(server, responses.length);
+  }
+  await releaseLock();
   return Promise.all(responses);
 }
 
@@ -215,6 +211,26 @@ test("a teacher's trial submission that races the deletion is refused, without a
   const quiz = await createQuiz(teacher, course);
   const submission = teacher.api.post(`/quizzes/${quiz.id}/attempts`).send({ answers: [0, 1, 2] });
   expect(await raceRequests(teacher, [teacher.api.delete('/me'), submission])).toEqual([204, 404]);
+});
+
+test("a key correction and a student's deletion both succeed, without a deadlock", async () => {
+  const { teacher, course, student } = await createClass(server);
+  const quiz = await createQuiz(teacher, course);
+  const attempts = [];
+  while (attempts.length < 20) attempts.push(await submitAnswers(student, quiz, LAST_WRONG));
+  // Both requests write every attempt, each in its own order, and this lock stops them halfway.
+  const releaseLock = await holdLock(server, 'SELECT FROM attempts WHERE id = $1 FOR UPDATE', [
+    attempts[10].id,
+  ]);
+  const deletion = deleteAccount(student);
+  await waitUntilBlocked(server, 1);
+  const correction = editQuestion(teacher, quiz, 2, { correctIndex: 0 });
+  await waitUntilBlocked(server, 2);
+
+  await releaseLock();
+
+  const [savedQuiz] = await Promise.all([correction, deletion]);
+  expect(savedQuiz.regradedAttemptCount).toBe(0);
 });
 
 test('an image that finishes uploading after the deletion is removed by the hourly job', async () => {

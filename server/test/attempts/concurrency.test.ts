@@ -1,5 +1,6 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { editQuestion } from '../quizzes/support.ts';
+import { holdLock, waitUntilBlocked } from '../support/locks.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
   ALL_RIGHT,
@@ -11,26 +12,6 @@ import {
 } from './support.ts';
 
 const server = await startTestServer();
-
-/** Runs `statement` in a transaction that stays open until the returned function is called. */
-async function holdLock(statement, values) {
-  const client = await server.context.pool.connect();
-  onTestFinished(() => client.release(true));
-  await client.query('BEGIN');
-  await client.query(statement, values);
-  return () => client.query('COMMIT');
-}
-
-async function countBlockedConnections() {
-  const rows = await server.query(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  );
-  return rows.length;
-}
-
-function waitUntilBlocked(connectionCount) {
-  return expect.poll(countBlockedConnections, { timeout: 20_000 }).toBe(connectionCount);
-}
 
 test('parallel submissions of one attempt all get the one stored result', async () => {
   const { student, quiz } = await createClassWithQuiz(server);
@@ -64,13 +45,13 @@ test('a submission that waits for a key correction is graded with the new key', 
   const { teacher, student, quiz } = await createClassWithQuiz(server);
   const { attemptId } = await startAttempt(student, quiz);
   // The correction takes the quiz lock and then stops at this one.
-  const releaseLock = await holdLock('SELECT FROM questions WHERE id = $1 FOR UPDATE', [
+  const releaseLock = await holdLock(server, 'SELECT FROM questions WHERE id = $1 FOR UPDATE', [
     quiz.questions[2].id,
   ]);
   const correction = editQuestion(teacher, quiz, 2, { correctIndex: 0 });
-  await waitUntilBlocked(1);
+  await waitUntilBlocked(server, 1);
   const submission = submitAttempt(student, quiz, { attemptId, answers: LAST_WRONG });
-  await waitUntilBlocked(2);
+  await waitUntilBlocked(server, 2);
 
   await releaseLock();
   await correction;
@@ -82,11 +63,13 @@ test('a key correction that waits for a submission regrades it', async () => {
   const { teacher, student, quiz } = await createClassWithQuiz(server);
   const { attemptId } = await startAttempt(student, quiz);
   // The submission takes the quiz lock, reads the old key and then stops at this one.
-  const releaseLock = await holdLock('SELECT FROM attempts WHERE id = $1 FOR UPDATE', [attemptId]);
+  const releaseLock = await holdLock(server, 'SELECT FROM attempts WHERE id = $1 FOR UPDATE', [
+    attemptId,
+  ]);
   const submission = submitAttempt(student, quiz, { attemptId, answers: LAST_WRONG });
-  await waitUntilBlocked(1);
+  await waitUntilBlocked(server, 1);
   const correction = editQuestion(teacher, quiz, 2, { correctIndex: 0 });
-  await waitUntilBlocked(2);
+  await waitUntilBlocked(server, 2);
 
   await releaseLock();
   await Promise.all([submission, correction]);

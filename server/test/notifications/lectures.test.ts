@@ -4,6 +4,7 @@ import { eraseUserData } from '../../src/features/accounts/deletion.ts';
 import { insertLectureNotifications } from '../../src/features/notifications/queries.ts';
 import { enqueueJob } from '../../src/jobs/enqueue.ts';
 import { createClass, createLecture, createStudent, enrollStudent } from '../support/factories.ts';
+import { waitUntilBlocked } from '../support/locks.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
@@ -29,15 +30,7 @@ async function runConcurrently(firstAction, secondAction) {
   await runInTransaction(pool, async (client) => {
     await firstAction(client);
     secondResult = Promise.resolve(secondAction());
-    await expect
-      .poll(
-        () =>
-          server.query(
-            "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-          ),
-        { timeout: 30_000 },
-      )
-      .not.toHaveLength(0);
+    await waitUntilBlocked(server, 1);
   });
   await secondResult;
 }

@@ -20,7 +20,8 @@ const ERASURE_STATEMENTS = [
   'DELETE FROM devices WHERE user_id = $1',
   'DELETE FROM threads WHERE student_id = $1 OR teacher_id = $1',
 
-  // As a student.
+  // As a student. The quiz locks exclude regrading, which writes the same attempts in another order.
+  'SELECT FROM quizzes WHERE id IN (SELECT quiz_id FROM attempts WHERE user_id = $1) FOR KEY SHARE',
   'DELETE FROM attempts WHERE user_id = $1',
   'DELETE FROM lecture_progress WHERE user_id = $1',
   'DELETE FROM enrollments WHERE user_id = $1',
