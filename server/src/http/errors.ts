@@ -1,3 +1,4 @@
+import { DatabaseError } from 'pg';
 import { z } from 'zod';
 import { isConnectionError } from '../database/connection-error.ts';
 
@@ -65,10 +66,15 @@ const httpErrorSchema = z.object({
   limit: z.number().optional(),
 });
 
+const DEADLOCK_DETECTED = '40P01';
+
 export function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (isConnectionError(error)) {
     return new ApiError(503, 'service_unavailable', 'The database is unavailable; retry later');
+  }
+  if (error instanceof DatabaseError && error.code === DEADLOCK_DETECTED) {
+    return new ApiError(503, 'service_unavailable', 'A concurrent change conflicted; retry');
   }
   const httpError = httpErrorSchema.safeParse(error).data;
   if (!httpError) return new ApiError(500, 'internal_error', 'Unexpected server error');
