@@ -10,6 +10,11 @@ const PHYSICAL_CLASS =
   '/(^|\\s)(-?(ml|mr|pl|pr|left|right|space-x)-[\\d[a]|text-(start|end|right)|border-[selr](\\s|-|$)|rounded-[tb]?[lr](\\s|-|$)|rtl:|ltr:)/';
 const PHYSICAL_CLASS_MESSAGE =
   'Use ms-, me-, ps-, pe-, start-, end-, rounded-s, rounded-e or gap-.';
+const CLASS_NAME_HOLDER =
+  ":matches(JSXAttribute[name.name=/[cC]lassName$/], Property[key.name='className'], VariableDeclarator[id.name=/CLASS_NAME/])";
+// On a phone NativeWind styles only React Native's own components, and drops these classes silently.
+const UNSTYLED_COMPONENT =
+  "JSXOpeningElement:matches([name.object.name='Animated'], [name.name=/^(Image|LinearGradient|BlurView|VideoView|Svg|ScreenScrollView|DraggableFlatList|Keyboard\\w+View)$/])";
 const TEXT_PROP =
   '/^(label|title|subtitle|message|placeholder|hint|overline|aria-label|accessibility(Label|Hint)|\\w+(Label|Message))$/';
 const HAS_WORD = '/[A-Za-z\\u0600-\\u06FF]{2}/';
@@ -54,12 +59,24 @@ module.exports = defineConfig([
           ],
         },
       ],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate, which does not open a screen twice after a double tap.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         ...[
-          `JSXAttribute[name.name=/[cC]lassName$/] Literal[value=${PHYSICAL_CLASS}]`,
-          `JSXAttribute[name.name=/[cC]lassName$/] TemplateElement[value.raw=${PHYSICAL_CLASS}]`,
+          `${CLASS_NAME_HOLDER} Literal[value=${PHYSICAL_CLASS}]`,
+          `${CLASS_NAME_HOLDER} TemplateElement[value.raw=${PHYSICAL_CLASS}]`,
         ].map((selector) => ({ selector, message: PHYSICAL_CLASS_MESSAGE })),
+        {
+          selector: `${UNSTYLED_COMPONENT} > JSXAttribute[name.name=/[cC]lassName$/]`,
+          message: 'Use the style prop on this component.',
+        },
         ...[
           `JSXElement[openingElement.name.name!='Trans'] > JSXText[value=${HAS_WORD}]`,
           `JSXElement > JSXExpressionContainer > Literal[value=${HAS_WORD}]`,

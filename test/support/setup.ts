@@ -22,6 +22,9 @@ queryClient.setDefaultOptions({
 
 // Each test starts as a guest, online, in English, with empty storage.
 beforeEach(async () => {
+  // The app runs on real timers, so it also updates between a test's steps, where React would ask
+  // for act(). render, fireEvent and act still flush their own updates.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetMockApi();
   await AsyncStorage.clear();
   await initializeApp(createTestServices());
