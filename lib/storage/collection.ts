@@ -1,7 +1,11 @@
+import { createSerialQueue } from '../serial-queue';
 import { getDatabase } from './database';
 
 /** The `userId` under which a guest's records are stored. */
 export const GUEST_USER_ID = 'guest';
+
+// runAsync takes several native calls, so two overlapping writes could finish in either order.
+const enqueueWrite = createSerialQueue();
 
 /**
  * JSON values in SQLite, by user and key. Every method takes the `userId`, so work that outlives a
@@ -69,17 +73,9 @@ export class Collection<Value> {
   }
 
   private async write(statement: string, values: (string | number)[]): Promise<void> {
-    // runAsync takes several native calls, so two overlapping writes could finish in either order.
     await enqueueWrite(() => getDatabase().runAsync(statement, values));
     for (const listener of this.listeners) listener();
   }
-}
-
-let lastWrite: Promise<unknown> = Promise.resolve();
-
-function enqueueWrite(write: () => Promise<unknown>): Promise<unknown> {
-  lastWrite = lastWrite.then(write, write);
-  return lastWrite;
 }
 
 /** Deletes the user's records in every collection. */

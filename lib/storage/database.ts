@@ -5,7 +5,8 @@ let database: SQLiteDatabase | undefined;
 
 /** Opens the phone's database and applies the pending migrations. */
 export async function openDatabase(): Promise<void> {
-  const connection = await openDatabaseAsync('mirqat.db');
+  // On Android, handles to one file share a connection, which closes when either is collected.
+  const connection = (database ??= await openDatabaseAsync('mirqat.db'));
   await connection.execAsync('PRAGMA journal_mode = WAL');
   const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
   for (const [index, migration] of MIGRATIONS.entries()) {
@@ -14,7 +15,6 @@ export async function openDatabase(): Promise<void> {
       connection.execAsync(`${migration}; PRAGMA user_version = ${index + 1}`),
     );
   }
-  database = connection;
 }
 
 export function getDatabase(): SQLiteDatabase {

@@ -40,6 +40,12 @@ test('reopening the database keeps its records', async () => {
   expect(await notes.get('a', 'key')).toEqual({ text: 'مرحبا' });
 });
 
+test('opening the database again, as a retried launch does, reuses its handle', async () => {
+  const database = getDatabase();
+  await openDatabase();
+  expect(getDatabase()).toBe(database);
+});
+
 test('the database records how many migrations it has applied', async () => {
   const row = await getDatabase().getFirstAsync('PRAGMA user_version');
   expect(row.user_version).toBe(MIGRATIONS.length);

@@ -1,0 +1,11 @@
+export type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. A rejection stops no later task. */
+export function createSerialQueue(): SerialQueue {
+  let lastResult: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastResult.then(task, task);
+    lastResult = result;
+    return result;
+  };
+}
