@@ -1,12 +1,11 @@
 import { LocaleProvider, Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { BackgroundSync } from '@/components/root/BackgroundSync';
+import { NativeTheme } from '@/components/root/NativeTheme';
 import { TeacherGuard } from '@/components/root/TeacherGuard';
 import { ToastHost } from '@/components/root/ToastHost';
 import { useDirection } from '@/hooks/app/useDirection';
-import { useColors, useThemeName } from '@/hooks/app/useTheme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/root/CrashScreen';
 
@@ -14,23 +13,21 @@ export { CrashScreen as ErrorBoundary } from '@/components/root/CrashScreen';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactNode {
-  const colors = useColors();
-  const themeName = useThemeName();
   const direction = useDirection();
   return (
     <LocaleProvider direction={direction}>
-      <StatusBar style={themeName === 'night' ? 'light' : 'dark'} />
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          // The iOS manifest also allows landscape, for full-screen video only.
-          orientation: 'portrait_up',
-          contentStyle: { backgroundColor: colors.backgroundStart },
-        }}
-        screenLayout={({ route, children }) =>
-          route.name.startsWith('teacher/') ? <TeacherGuard>{children}</TeacherGuard> : children
-        }
-      />
+      <NativeTheme>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            // The iOS manifest also allows landscape, for full-screen video only.
+            orientation: 'portrait_up',
+          }}
+          screenLayout={({ route, children }) =>
+            route.name.startsWith('teacher/') ? <TeacherGuard>{children}</TeacherGuard> : children
+          }
+        />
+      </NativeTheme>
       <BackgroundSync />
       <NotificationHost />
       <ToastHost />

@@ -10,9 +10,11 @@ export function trackConnectivity(): void {
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      setFocused(state === 'active');
+      // A suspended app receives no network events, so its last state can be out of date.
+      if (state === 'active') void NetInfo.refresh();
+    });
     return () => subscription.remove();
   });
 }

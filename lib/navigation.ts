@@ -15,7 +15,7 @@ export function finishFlow(next?: string): void {
 }
 
 export function openSignIn(next?: string): void {
-  router.push({ pathname: '/sign-in', params: next ? { next } : {} });
+  router.navigate({ pathname: '/sign-in', params: next ? { next } : {} });
 }
 
 /**
@@ -27,6 +27,6 @@ export function openRedeem(params: { courseId?: string; next?: string } = {}): v
     .flatMap(([name, value]) => (value ? [`${name}=${encodeURIComponent(value)}`] : []))
     .join('&');
   const href = query ? `/redeem?${query}` : '/redeem';
-  if (sessionStore.getState().user) router.push(href);
+  if (sessionStore.getState().user) router.navigate(href);
   else openSignIn(href);
 }

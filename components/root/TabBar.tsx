@@ -48,7 +48,8 @@ export function TabBar({
               onPress={() => openTab(routeName)}
               className={`flex-1 items-center rounded-control py-1.5 active:opacity-70 ${isActive ? 'bg-accentSurface' : 'bg-transparent'}`}
             >
-              <View>
+              {/* In a column, Yoga would limit the badge to the icon's width. */}
+              <View className="flex-row">
                 <Icon name={isActive ? activeIcon : icon} color={color} />
                 <Badge count={badgeCount} className="absolute -top-1.5 start-3.5" />
               </View>

@@ -1,18 +1,19 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { ToastCard } from '@/components/ui/ToastCard';
 import { toastStore } from '@/lib/toast';
 
 const TOAST_DURATION_MS = 4000;
 /** Clears the tab bar or a screen's footer. */
 const BOTTOM_CLEARANCE = 88;
 
+/** Announces and times each toast, and shows it above the keyboard. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  const toast = useStore(toastStore, (state) => state.toast);
+  const { toast, openSheetCount } = useStore(toastStore);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -21,17 +22,14 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
+  if (!toast || openSheetCount > 0) return null;
   return (
-    <View
-      className="pointer-events-none absolute inset-x-4 flex-row items-center gap-3 rounded-control border border-border bg-surfaceRaised px-4 py-3"
-      style={{ bottom: insets.bottom + BOTTOM_CLEARANCE, boxShadow: '0 6px 24px rgba(0,0,0,0.25)' }}
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      pointerEvents="none"
+      style={{ position: 'absolute', start: 16, end: 16, bottom: insets.bottom + BOTTOM_CLEARANCE }}
     >
-      <Icon
-        name={toast.tone === 'danger' ? 'alert-circle' : 'checkmark-circle'}
-        color={toast.tone}
-      />
-      <AppText className="flex-1">{toast.message}</AppText>
-    </View>
+      <ToastCard />
+    </KeyboardStickyView>
   );
 }

@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { registerOpenSheet } from '@/lib/toast';
 import { AppText } from './AppText';
 import { ThemeScope } from './ThemeScope';
+import { ToastCard } from './ToastCard';
 
 export interface BottomSheetProps {
   isVisible: boolean;
@@ -29,6 +31,12 @@ export function BottomSheet({
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
   useAndroidDismiss(isVisible, onClosed);
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    // A field behind the sheet would keep its focus, and bring the keyboard back on closing.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    return registerOpenSheet();
+  }, [isVisible]);
 
   return (
     <Modal
@@ -49,10 +57,13 @@ export function BottomSheet({
         />
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the bottom inset, which the sheet's padding includes.
+          keyboardVerticalOffset={-insets.bottom}
           pointerEvents="box-none"
           style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 48 }}
         >
           <View
+            onAccessibilityEscape={onClose}
             className={`shrink gap-3 rounded-t-sheet bg-surfaceRaised pt-2.5 ${hasOwnScrolling ? 'grow' : ''}`}
             style={{ paddingBottom: insets.bottom + 16 }}
           >
@@ -74,6 +85,11 @@ export function BottomSheet({
             )}
           </View>
         </KeyboardAvoidingView>
+        {isVisible && (
+          <View className="pointer-events-none absolute inset-x-4" style={{ top: insets.top + 8 }}>
+            <ToastCard />
+          </View>
+        )}
       </ThemeScope>
     </Modal>
   );

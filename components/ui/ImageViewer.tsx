@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { Image, type ImageSource } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -35,6 +36,7 @@ export function ImageViewer({ source, onClose }: ImageViewerProps): ReactNode {
       onRequestClose={onClose}
     >
       <ThemeScope>
+        <StatusBar style="light" />
         {/* On Android a Modal is outside the app's gesture root. */}
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'black', overflow: 'hidden' }}>
           {source && <PinchableImage source={source} />}

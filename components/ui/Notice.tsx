@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useErrorAnnouncement } from '@/hooks/app/useErrorAnnouncement';
 import { useColors } from '@/hooks/app/useTheme';
 import { type Tone, toneColors } from '@/lib/theme/tones';
 import { AppText } from './AppText';
@@ -23,6 +24,7 @@ interface NoticeProps {
 export function Notice({ message, tone = 'danger', icon }: NoticeProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = toneColors[tone];
+  useErrorAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       accessible

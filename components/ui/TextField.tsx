@@ -1,11 +1,12 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useDirection } from '@/hooks/app/useDirection';
+import { useErrorAnnouncement } from '@/hooks/app/useErrorAnnouncement';
 import { useColors, useThemeName } from '@/hooks/app/useTheme';
 import { type ColorToken, fontFamilies, MAX_FONT_SCALE } from '@/lib/theme/tokens';
 import { AppText } from './AppText';
 
-export interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends TextInputProps {
   label: string;
   /** Gives the label to screen readers only. */
   isLabelHidden?: boolean;
@@ -18,7 +19,6 @@ export interface TextFieldProps extends TextInputProps {
   trailing?: ReactNode;
   /** For phone numbers and codes, which stay left-to-right in Arabic. */
   isLtr?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -41,6 +41,7 @@ export function TextField({
   const isRtl = useDirection() === 'rtl' && !isLtr;
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = colors[borderColor ?? (isFocused ? 'accent' : 'border')];
+  useErrorAnnouncement(error);
 
   return (
     <View className="gap-1.5">

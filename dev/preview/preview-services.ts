@@ -32,4 +32,5 @@ export const previewServices: DeviceServices = {
   uploadFiles: previewUploadFiles,
   getInstallId,
   registerBackgroundTask: async () => {},
+  setNativeTheme: () => {},
 };

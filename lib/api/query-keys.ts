@@ -3,7 +3,6 @@
  * `invalidateQueryGroups('courses', 'progress')`.
  */
 export type QueryGroup =
-  | 'me'
   | 'courses' // the catalogue, course pages, teacher profiles and the teacher's dashboard
   | 'progress' // attempt history, course completion and mistakes
   | 'attempts' // single results

@@ -4,13 +4,14 @@ import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypt
 import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { Platform, Share } from 'react-native';
+import { Appearance, Platform, Share } from 'react-native';
 import { registerBackgroundTask } from './expo-background-task';
 import { expoNotifications } from './expo-notifications';
 import { expoUploadFiles } from './expo-upload-files';
 import type { DeviceServices, SecureStorage, Sharing } from './services';
 
 const INSTALL_ID_KEY = 'installId';
+const COLOR_SCHEMES = { day: 'light', night: 'dark', system: 'unspecified' } as const;
 
 // Readable by the background task while the phone is locked, and never restored to another phone.
 const SECURE_STORE_OPTIONS = {
@@ -62,4 +63,5 @@ export const expoDeviceServices: DeviceServices = {
   uploadFiles: expoUploadFiles,
   getInstallId,
   registerBackgroundTask,
+  setNativeTheme: (theme) => Appearance.setColorScheme(COLOR_SCHEMES[theme]),
 };

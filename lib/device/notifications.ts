@@ -1,12 +1,12 @@
 /** `requestable` means that asking would show the system's prompt; `denied` that it would not. */
 export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 
-export interface NotificationChannel {
+interface NotificationChannel {
   id: string;
   name: string;
 }
 
-export interface SystemNotification {
+interface SystemNotification {
   /** Presenting a notification replaces the one in the tray that has the same `id`. */
   id: string;
   channelId: string;

@@ -1,3 +1,4 @@
+import type { Settings } from '../settings';
 import type { SystemNotifications } from './notifications';
 import type { UploadFiles } from './upload-files';
 
@@ -22,6 +23,8 @@ export interface DeviceServices {
   /** An id for this phone that survives reinstalling the app. */
   getInstallId(): Promise<string>;
   registerBackgroundTask(): Promise<void>;
+  /** Applies `theme` to what the system draws for the app: pickers, menus and the share sheet. */
+  setNativeTheme(theme: Settings['theme']): void;
 }
 
 let currentServices: DeviceServices | undefined;

@@ -5,7 +5,7 @@ import { GUEST_USER_ID } from '../storage/collection';
 
 const SESSION_KEY = 'session';
 
-export type SessionState = { token: string; user: User } | { token: null; user: null };
+type SessionState = { token: string; user: User } | { token: null; user: null };
 
 const SIGNED_OUT: SessionState = { token: null, user: null };
 

@@ -16,5 +16,6 @@ export function createTestServices() {
     uploadFiles: new InMemoryPartStore(),
     getInstallId: async () => 'test-install-id',
     registerBackgroundTask: async () => {},
+    setNativeTheme: jest.fn(),
   };
 }
