@@ -184,3 +184,13 @@ test.each([
   ];
   expect(replies.map(({ status }) => status)).toEqual([403, 403, 403]);
 });
+
+test('a save advances updatedAt', async () => {
+  const { id } = await createQuiz(teacher, course);
+  await server.query("UPDATE quizzes SET updated_at = now() - interval '1 day' WHERE id = $1", [
+    id,
+  ]);
+  const { body: quiz } = await teacher.api.get(`/quizzes/${id}`).expect(200);
+  const savedQuiz = await editQuestion(teacher, quiz, 0, { correctIndex: 1 });
+  expect(Date.parse(savedQuiz.updatedAt)).toBeGreaterThan(Date.parse(quiz.updatedAt));
+});
