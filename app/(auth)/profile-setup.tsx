@@ -17,14 +17,17 @@ import { useProfileForm } from '@/hooks/accounts/useProfileForm';
 import { useUser } from '@/hooks/app/useUser';
 import { continueSignIn } from '@/lib/accounts/sign-in';
 import { goBack } from '@/lib/navigation';
+import { showToast } from '@/lib/toast';
 
 export default function ProfileSetupScreen(): ReactNode {
   const { t } = useLingui();
   const { next } = useLocalSearchParams<{ next?: string }>();
   const user = useUser();
-  const form = useProfileForm('');
   const [requestTeacherRole, setRequestTeacherRole] = useState(false);
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+  const form = useProfileForm('', () => {
+    if (requestTeacherRole) showToast(t`Your teacher request was sent. Follow it in Settings.`);
+  });
 
   // The rest of the app needs a name, so the only other way out is to sign out.
   usePreventRemove(user?.displayName === null, () => setIsSignOutVisible(true));

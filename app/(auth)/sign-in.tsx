@@ -44,7 +44,12 @@ export default function SignInScreen(): ReactNode {
             onChangePhone={showPhoneForm}
           />
         ) : (
-          <PhoneForm value={phoneInput} onChange={setPhoneInput} onSent={setCodeRequest} />
+          <PhoneForm
+            value={phoneInput}
+            onChange={setPhoneInput}
+            onSent={setCodeRequest}
+            isBeforeRedeem={next?.startsWith('/redeem') ?? false}
+          />
         )}
       </ScreenScrollView>
     </Screen>

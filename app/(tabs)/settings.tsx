@@ -39,7 +39,7 @@ export default function SettingsScreen(): ReactNode {
             title={t`Privacy`}
             leading={<IconCircle icon="shield-checkmark-outline" size={40} />}
             hasChevron
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
           />
         </RowGroup>
         <AccountActions />

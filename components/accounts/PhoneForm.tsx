@@ -14,9 +14,11 @@ interface PhoneFormProps {
   value: PhoneInput;
   onChange(value: PhoneInput): void;
   onSent(request: CodeRequest): void;
+  /** True when locked content led here, and Redeem Code follows. */
+  isBeforeRedeem: boolean;
 }
 
-export function PhoneForm({ value, onChange, onSent }: PhoneFormProps): ReactNode {
+export function PhoneForm({ value, onChange, onSent, isBeforeRedeem }: PhoneFormProps): ReactNode {
   const { t, i18n } = useLingui();
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const send = useMutation({ mutationFn: requestCode, onSuccess: onSent });
@@ -33,6 +35,13 @@ export function PhoneForm({ value, onChange, onSent }: PhoneFormProps): ReactNod
         title={t`Sign in to Mirqat`}
         message={t`We'll send a code to your WhatsApp number. No password needed.`}
       />
+      {isBeforeRedeem && (
+        <Notice
+          tone="accent"
+          icon="ticket-outline"
+          message={t`Sign in first, then enter the subscription code from your teacher.`}
+        />
+      )}
       <PhoneField
         value={value}
         onChange={onChange}
@@ -49,7 +58,7 @@ export function PhoneForm({ value, onChange, onSent }: PhoneFormProps): ReactNod
       <Button
         label={t`How we use your data`}
         variant="link"
-        onPress={() => router.push('/privacy')}
+        onPress={() => router.navigate('/privacy')}
       />
     </>
   );

@@ -9,11 +9,12 @@ import { useStorageUserId } from '@/hooks/app/useUser';
 import { useDraftText } from '@/hooks/chat/useDraftText';
 import { useTypingSignal } from '@/hooks/chat/useTypingSignal';
 import { enqueueMessage } from '@/lib/chat/outbox';
-import { countCharacters, MAX_MESSAGE_LENGTH } from '@/lib/chat/text';
 import { formatCount } from '@/lib/format/numbers';
 import type { CompressedImage } from '@/lib/images';
+import { countCharacters } from '@/lib/typed-input';
 import { AttachmentPreview } from './AttachmentPreview';
 
+const MAX_MESSAGE_LENGTH = 2000;
 const MAX_FIELD_HEIGHT = 132;
 
 interface ComposerProps {

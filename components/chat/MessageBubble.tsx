@@ -7,9 +7,9 @@ import { DirectionView } from '@/components/ui/DirectionView';
 import { useDirection } from '@/hooks/app/useDirection';
 import { STATUS_LABELS } from '@/lib/chat/labels';
 import type { MessageRow } from '@/lib/chat/message-rows';
-import { getTextDirection } from '@/lib/chat/text';
 import { joinDetails } from '@/lib/format/bidi';
 import { formatTime } from '@/lib/format/dates';
+import { getTextDirection, isolateFormulas } from '@/lib/format/user-text';
 import { DeliveryMark } from './DeliveryMark';
 import { MessageImage } from './MessageImage';
 import { RefusalActions } from './RefusalActions';
@@ -52,7 +52,7 @@ export function MessageBubble({
         <View className="px-2.5 py-1">
           {text ? (
             <DirectionView direction={getTextDirection(text) ?? layoutDirection}>
-              <AppText color={isOwn ? 'onPrimary' : 'text'}>{text}</AppText>
+              <AppText color={isOwn ? 'onPrimary' : 'text'}>{isolateFormulas(text)}</AppText>
             </DirectionView>
           ) : null}
           <View className="flex-row items-center justify-end gap-1">

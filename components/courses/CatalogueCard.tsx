@@ -17,7 +17,7 @@ export function CatalogueCard({ course }: { course: Schemas['CourseSummary'] }):
         course.teacherName,
         formatLectureCount(i18n, course.lectureCount),
       ])}
-      onPress={() => router.push(`/courses/${course.id}`)}
+      onPress={() => router.navigate(`/courses/${course.id}`)}
     >
       <Tag label={course.subject} />
       {freeLectureCount > 0 && <Tag tone="success" label={t`${freeLectureCount} free`} />}

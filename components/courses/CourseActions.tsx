@@ -19,7 +19,7 @@ export function CourseActions({ course }: { course: Schemas['CourseDetail'] }): 
       <Button
         label={t`Manage course`}
         icon="create-outline"
-        onPress={() => router.push(`/teacher/courses/${course.id}`)}
+        onPress={() => router.navigate(`/teacher/courses/${course.id}`)}
       />
     );
   }
@@ -40,7 +40,7 @@ export function CourseActions({ course }: { course: Schemas['CourseDetail'] }): 
       {nextLecture && (
         <Button
           label={hasStarted ? t`Continue watching` : t`Start watching`}
-          onPress={() => router.push(`/lectures/${nextLecture.id}`)}
+          onPress={() => router.navigate(`/lectures/${nextLecture.id}`)}
           className="flex-1"
         />
       )}

@@ -35,7 +35,7 @@ export function CourseContent({ course, onRefresh }: CourseContentProps): ReactN
 
   function openItem(path: string, isLocked: boolean): void {
     if (isLocked) openRedeem({ courseId: course.id, next: path });
-    else router.push(path);
+    else router.navigate(path);
   }
 
   function renderRow(item: CourseItem): ReactNode {

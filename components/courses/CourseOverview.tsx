@@ -64,7 +64,7 @@ export function CourseOverview({ course }: { course: Schemas['CourseDetail'] }):
           ])}
           leading={<Avatar name={teacher.displayName} />}
           hasChevron
-          onPress={() => router.push(`/teachers/${teacher.id}`)}
+          onPress={() => router.navigate(`/teachers/${teacher.id}`)}
         />
       </Card>
     </>

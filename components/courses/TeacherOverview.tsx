@@ -47,7 +47,7 @@ export function TeacherOverview({ teacher }: { teacher: Schemas['TeacherProfile'
             subtitle={formatReelCount(i18n, teacher.reelCount)}
             leading={<IconCircle icon="play" tone="primary" />}
             hasChevron
-            onPress={() => router.push(`/teachers/${teacher.id}/reels`)}
+            onPress={() => router.navigate(`/teachers/${teacher.id}/reels`)}
           />
         </Card>
       )}

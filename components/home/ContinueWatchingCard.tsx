@@ -20,7 +20,7 @@ export function ContinueWatchingCard(): ReactNode {
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(`/lectures/${lecture.id}`)}
+      onPress={() => router.navigate(`/lectures/${lecture.id}`)}
       className="gap-2.5 overflow-hidden rounded-card p-4 pt-3 active:opacity-80"
     >
       <LinearGradient

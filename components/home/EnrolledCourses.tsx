@@ -40,7 +40,7 @@ function EnrolledCourseCard({ course }: { course: Schemas['EnrolledCourse'] }): 
   const isLocked = course.access === 'device_not_bound';
   return (
     <Card
-      onPress={() => router.push(`/courses/${course.id}`)}
+      onPress={() => router.navigate(`/courses/${course.id}`)}
       className="w-64 grow flex-row items-center gap-3 p-2.5 pe-4"
     >
       <CourseCover course={course} iconSize={26} className="h-16 w-16 rounded-control" />

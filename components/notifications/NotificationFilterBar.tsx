@@ -35,7 +35,7 @@ export function NotificationFilterBar({ filter, onChange }: NotificationFilterBa
         <IconButton
           icon="options-outline"
           label={t`Notification settings`}
-          onPress={() => router.push('/notification-settings')}
+          onPress={() => router.navigate('/notification-settings')}
         />
       )}
     </View>

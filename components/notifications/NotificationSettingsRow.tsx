@@ -23,7 +23,7 @@ export function NotificationSettingsRow(): ReactNode {
         />
       }
       hasChevron
-      onPress={() => router.push('/notification-settings')}
+      onPress={() => router.navigate('/notification-settings')}
     />
   );
 }

@@ -25,7 +25,7 @@ export function StudentGate({ children }: { children: ReactNode }): ReactNode {
         icon="notifications-outline"
         title={t`Notifications are for students`}
         message={t`Your students' messages are in Chats.`}
-        action={{ label: t`Back`, onPress: goBack }}
+        action={{ label: t`Go back`, onPress: goBack }}
       />
     );
   }

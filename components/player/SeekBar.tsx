@@ -49,7 +49,8 @@ export function SeekBar({ playback, onDragChange }: SeekBarProps): ReactNode {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // On iOS, role="slider" does not let VoiceOver adjust the value.
+          accessibilityRole="adjustable"
           aria-label={t`Playback position`}
           aria-valuemin={0}
           aria-valuemax={durationSec}

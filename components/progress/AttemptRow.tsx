@@ -48,7 +48,7 @@ export function AttemptRow({ attempt, hasQuizTitle = true }: AttemptRowProps): R
         </View>
       }
       hasChevron
-      onPress={() => router.push(`/attempts/${attempt.id}`)}
+      onPress={() => router.navigate(`/attempts/${attempt.id}`)}
     />
   );
 }

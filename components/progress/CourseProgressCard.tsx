@@ -11,7 +11,7 @@ export function CourseProgressCard({ course }: { course: Schemas['CourseProgress
     <Card className="px-4 py-1">
       <CompletionSummary
         course={course}
-        onPress={() => router.push(`/course-progress/${course.id}`)}
+        onPress={() => router.navigate(`/course-progress/${course.id}`)}
       />
       {course.recentScores.length > 0 && (
         <View className="-mt-2 pb-3">

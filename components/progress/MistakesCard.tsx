@@ -25,7 +25,9 @@ export function MistakesCard({ questionCount, courseId }: MistakesCardProps): Re
         })}`}
         leading={<IconCircle icon="barbell" />}
         hasChevron
-        onPress={() => router.push({ pathname: '/mistakes', params: courseId ? { courseId } : {} })}
+        onPress={() =>
+          router.navigate({ pathname: '/mistakes', params: courseId ? { courseId } : {} })
+        }
       />
     </RowGroup>
   );

@@ -1,9 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { UnsentAttemptRows } from '@/components/quiz/UnsentAttemptRows';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { useAttemptHistory, useProgress } from '@/hooks/progress/useProgressQueries';
@@ -13,6 +11,7 @@ import { formatCount, formatPercentage } from '@/lib/format/numbers';
 import { AttemptHistory } from './AttemptHistory';
 import { CourseProgressCard } from './CourseProgressCard';
 import { MistakesCard } from './MistakesCard';
+import { NoResultsState } from './NoResultsState';
 import { ProgressSkeleton } from './ProgressSkeleton';
 
 /** The body of My Progress for a signed-in student. */
@@ -40,18 +39,7 @@ export function ProgressOverview(): ReactNode {
                 <Summary progress={progress} />
               )
             }
-            emptyState={
-              <EmptyState
-                icon="stats-chart-outline"
-                title={t`No results yet`}
-                message={
-                  progress.items.length === 0
-                    ? t`Join a course and finish your first quiz to see your scores here.`
-                    : t`Finish your first quiz to see your scores here.`
-                }
-                action={{ label: t`Browse courses`, onPress: () => router.navigate('/') }}
-              />
-            }
+            emptyState={<NoResultsState courseId={progress.items[0]?.id} />}
           />
         )}
       </QueryView>

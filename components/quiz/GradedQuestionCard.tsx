@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { useColors } from '@/hooks/app/useTheme';
 import type { Schemas } from '@/lib/api/types';
 import { formatFraction } from '@/lib/format/numbers';
+import { isolateFormulas } from '@/lib/format/user-text';
 import { getStoredImageSource } from '@/lib/images';
 import { isAnsweredCorrectly } from '@/lib/quiz/results';
 import { type Tone, toneColors } from '@/lib/theme/tones';
@@ -45,7 +46,7 @@ export const GradedQuestionCard = memo(function GradedQuestionCard({
           {formatFraction(isCorrect ? marks : 0, marks)}
         </AppText>
       </View>
-      {question.text ? <AppText>{question.text}</AppText> : null}
+      {question.text ? <AppText>{isolateFormulas(question.text)}</AppText> : null}
       {question.imageKey ? (
         <QuestionImage
           source={getStoredImageSource(question.imageKey)}
@@ -74,7 +75,7 @@ interface AnswerLineProps {
   label?: string;
 }
 
-function AnswerLine({ icon, tone, text, label }: AnswerLineProps): ReactNode {
+function AnswerLine({ icon, tone, text = '', label }: AnswerLineProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = toneColors[tone];
   return (
@@ -89,7 +90,7 @@ function AnswerLine({ icon, tone, text, label }: AnswerLineProps): ReactNode {
         color={foreground}
         className="flex-1"
       >
-        {text}
+        {isolateFormulas(text)}
       </AppText>
       {label ? (
         <AppText variant="small" color={foreground} className="max-w-[40%]">

@@ -25,7 +25,7 @@ function OpenAttemptCard({ attempt }: { attempt: StoredAttempt }): ReactNode {
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(`/take/${attempt.attemptId}`)}
+      onPress={() => router.navigate(`/take/${attempt.attemptId}`)}
       className="gap-3 rounded-card border border-accent bg-surface p-4 active:opacity-70"
     >
       <View className="flex-row items-center gap-3">

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { NumberCircle } from '@/components/ui/NumberCircle';
+import { isolateFormulas } from '@/lib/format/user-text';
 import { getOptionLetter } from '@/lib/quiz/option-letters';
 
 const STATE_CLASS_NAMES = {
@@ -41,7 +42,7 @@ export function OptionButton({
       <NumberCircle value={getOptionLetter(i18n.locale, index)} isFilled={state === 'selected'} />
       <View className="flex-1">
         <AppText variant="label" weight="regular">
-          {text}
+          {isolateFormulas(text)}
         </AppText>
         {state === 'correct' && (
           <AppText variant="small" color="success">{t`Correct answer`}</AppText>

@@ -2,6 +2,7 @@ import type { ImageSource } from 'expo-image';
 import { type ReactNode, useMemo } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { isolateFormulas } from '@/lib/format/user-text';
 import { getStoredImageSource } from '@/lib/images';
 import { QuestionImage } from './QuestionImage';
 
@@ -27,7 +28,7 @@ export function QuestionCard({
     <Card>
       {text ? (
         <AppText variant="heading" weight="semibold">
-          {text}
+          {isolateFormulas(text)}
         </AppText>
       ) : null}
       {source && <QuestionImage key={imageKey} source={source} aspectRatio={imageAspectRatio} />}

@@ -25,7 +25,7 @@ export function UnsentAttemptRows({ attempts }: { attempts: StoredAttempt[] }): 
             )
           }
           hasChevron
-          onPress={() => router.push(`/attempts/${attemptId}`)}
+          onPress={() => router.navigate(`/attempts/${attemptId}`)}
         />
       ))}
     </RowGroup>

@@ -13,7 +13,7 @@ export function ReelsEmptyState(): ReactNode {
         icon="play-circle-outline"
         title={t`No reels yet`}
         message={t`Explain one idea in up to 90 seconds, and students will find your courses.`}
-        action={{ label: t`New reel`, onPress: () => router.push('/teacher/reels/new') }}
+        action={{ label: t`New reel`, onPress: () => router.navigate('/teacher/reels/new') }}
       />
     );
   }

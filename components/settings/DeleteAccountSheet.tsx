@@ -32,7 +32,7 @@ export function DeleteAccountSheet({ isVisible, onClose }: DeleteAccountSheetPro
 
   function openCourse(courseId: string): void {
     onClose();
-    router.push(`/teacher/courses/${courseId}`);
+    router.navigate(`/teacher/courses/${courseId}`);
   }
 
   return (

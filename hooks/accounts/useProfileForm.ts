@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useUser } from '@/hooks/app/useUser';
 import { isValidDisplayName, MAX_NAME_LENGTH, MIN_NAME_LENGTH } from '@/lib/accounts/display-name';
 import { updateProfile } from '@/lib/accounts/profile';
 import { invalidateQueryGroups } from '@/lib/api/query-client';
@@ -18,6 +19,7 @@ export interface ProfileForm {
 
 export function useProfileForm(initialName: string, onSaved?: () => void): ProfileForm {
   const { t } = useLingui();
+  const isTeacher = useUser()?.role === 'teacher';
   const [name, setName] = useState(initialName);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isValid = isValidDisplayName(name);
@@ -25,7 +27,7 @@ export function useProfileForm(initialName: string, onSaved?: () => void): Profi
     mutationFn: updateProfile,
     onSuccess: () => {
       // A teacher's name appears on their courses and reels.
-      void invalidateQueryGroups('courses', 'reels');
+      if (isTeacher) void invalidateQueryGroups('courses', 'reels');
       onSaved?.();
     },
   });

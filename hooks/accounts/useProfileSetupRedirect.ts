@@ -9,6 +9,6 @@ export function useProfileSetupRedirect(): void {
   const hasNoName = useUser()?.displayName === null;
   const isSigningIn = SIGN_IN_PATHS.includes(usePathname());
   useEffect(() => {
-    if (hasNoName && !isSigningIn) router.push('/profile-setup');
+    if (hasNoName && !isSigningIn) router.navigate('/profile-setup');
   }, [hasNoName, isSigningIn]);
 }

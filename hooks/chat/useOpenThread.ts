@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import { useErrorToast } from '@/hooks/app/useErrorToast';
 import { api } from '@/lib/api/client';
 import { getErrorCode } from '@/lib/api/errors';
@@ -15,14 +16,17 @@ interface ThreadTarget {
 
 /** Opens the thread of a course. A guest or a student without access is led to Redeem Code. */
 export function useOpenThread(): { openThread(target: ThreadTarget): void; isOpening: boolean } {
+  const navigation = useNavigation();
   const showError = useErrorToast();
   const mutation = useMutation({
     mutationFn: (target: ThreadTarget) => api.post('/threads', { body: target }),
     onSuccess: (thread) => {
       void invalidateQueryGroups('threads');
-      showThread(thread);
+      // The user may have left this screen while the request was under way.
+      if (navigation.isFocused()) showThread(thread);
     },
     onError: (error, { courseId }) => {
+      if (!navigation.isFocused()) return;
       const isGuest = getErrorCode(error) === 'unauthenticated';
       if (isGuest || getDeniedAccess(error)) openRedeem({ courseId });
       else showError(error);

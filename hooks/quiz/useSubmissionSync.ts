@@ -6,15 +6,12 @@ import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useResumableTask } from '@/hooks/app/useResumableTask';
 import { useUser } from '@/hooks/app/useUser';
 import type { Schemas } from '@/lib/api/types';
+import { calculateRetryDelayMs } from '@/lib/backoff';
 import { isolateText } from '@/lib/format/bidi';
 import { formatPercentage } from '@/lib/format/numbers';
 import { playResultHaptic } from '@/lib/haptics';
 import { watchDeadlines } from '@/lib/quiz/deadlines';
-import {
-  calculateRetryDelayMs,
-  sendQueuedSubmissions,
-  submissionQueueStore,
-} from '@/lib/quiz/submission-queue';
+import { sendQueuedSubmissions, submissionQueueStore } from '@/lib/quiz/submission-queue';
 import { getScoreTone } from '@/lib/theme/tones';
 import { showToast } from '@/lib/toast';
 

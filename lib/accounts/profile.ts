@@ -1,8 +1,12 @@
+import { msg } from '@lingui/core/macro';
 import { api } from '../api/client';
 import type { Schemas, User } from '../api/types';
+import { i18n } from '../i18n';
+import { createSerialQueue } from '../serial-queue';
 import { sessionStore, updateSessionUser } from '../session/store';
 import { settingsStore } from '../settings';
 import { Collection } from '../storage/collection';
+import { showToast } from '../toast';
 
 type Preferences = Pick<User, 'locale' | 'theme'>;
 
@@ -25,7 +29,11 @@ export async function refreshProfile(): Promise<void> {
   const previousUser = sessionStore.getState().user;
   const user = await api.get('/me');
   // A change that was saved during the request is newer than this reply.
-  if (sessionStore.getState().user === previousUser) await updateSessionUser(user);
+  if (sessionStore.getState().user !== previousUser) return;
+  await updateSessionUser(user);
+  if (previousUser?.role === 'student' && user.role === 'teacher') {
+    showToast(i18n.t(msg`You're approved as a teacher. Start from the Dashboard.`));
+  }
 }
 
 async function sendPreferencesOnce(): Promise<void> {
@@ -40,12 +48,11 @@ async function sendPreferencesOnce(): Promise<void> {
   if (isLatest) await unsentPreferences.remove(userId, PREFERENCES_KEY);
 }
 
-let lastSend = Promise.resolve();
+const runSerially = createSerialQueue();
 
 /** Sends run in order, so the latest choice arrives last. A failure leaves it for the next call. */
 export function sendUnsentPreferences(): Promise<void> {
-  lastSend = lastSend.then(sendPreferencesOnce).catch(() => {});
-  return lastSend;
+  return runSerially(sendPreferencesOnce).catch(() => {});
 }
 
 /** Applies `changes` at once, and saves them to the account when there is a connection. */

@@ -2,13 +2,12 @@ import type { Socket } from 'socket.io-client';
 import { getErrorCode, isRefusal } from '../api/errors';
 import { invalidateQueryGroups } from '../api/query-client';
 import { sendSocketRequest } from '../api/socket';
+import { calculateRetryDelayMs } from '../backoff';
 import { uploadImage } from '../images';
+import { createSerialQueue } from '../serial-queue';
 import { getStorageUserId } from '../session/store';
 import { cacheMessage } from './history-cache';
 import { outbox, type UnsentMessage } from './outbox';
-
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 async function sendMessage(socket: Socket, userId: string, message: UnsentMessage): Promise<void> {
   const { id, threadId, text, image } = message;
@@ -52,8 +51,8 @@ async function sendWaitingMessages(socket: Socket, userId: string): Promise<void
 
 /** Sends the outbox after each write and connection, with backoff. Returns the stop function. */
 export function startOutboxSender(socket: Socket, userId: string): () => void {
-  let lastRun = Promise.resolve();
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  const runSerially = createSerialQueue();
+  let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
@@ -61,16 +60,17 @@ export function startOutboxSender(socket: Socket, userId: string): () => void {
     clearTimeout(retryTimer);
     try {
       await sendWaitingMessages(socket, userId);
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      failureCount = 0;
     } catch {
-      if (!isStopped) retryTimer = setTimeout(scheduleRun, retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      failureCount += 1;
+      const delayMs = calculateRetryDelayMs(failureCount, Math.random());
+      if (!isStopped) retryTimer = setTimeout(scheduleRun, delayMs);
     }
   }
 
   // Runs never overlap, which keeps the messages in order.
   function scheduleRun(): void {
-    lastRun = lastRun.then(runSender);
+    void runSerially(runSender);
   }
 
   const unsubscribe = outbox.subscribe(scheduleRun);

@@ -11,15 +11,18 @@ export function saveGuestPosition(lectureId: string, positionSec: number): Promi
   return AsyncStorage.setItem(getGuestPositionKey(lectureId), String(positionSec));
 }
 
+async function loadGuestPosition(lectureId: string): Promise<number> {
+  return Number(await AsyncStorage.getItem(getGuestPositionKey(lectureId)));
+}
+
 /** Where the user left the lecture, on any device. A cached course could be out of date. */
 export async function loadSavedPosition(userId: string, lectureId: string): Promise<number> {
-  if (userId === GUEST_USER_ID) {
-    return Number(await AsyncStorage.getItem(getGuestPositionKey(lectureId)));
-  }
+  if (userId === GUEST_USER_ID) return loadGuestPosition(lectureId);
   // The server decides between a position from offline and a newer one from another device.
   if ((await getQueuedPosition(userId, lectureId)) !== undefined) await sendQueuedProgress();
   const queuedPositionSec = await getQueuedPosition(userId, lectureId);
   if (queuedPositionSec !== undefined) return queuedPositionSec;
   const progress = await api.get('/lectures/{id}/progress', { path: { id: lectureId } });
-  return progress.positionSec;
+  // A guest who signs in during a free lecture continues where they were.
+  return progress.positionSec || loadGuestPosition(lectureId);
 }

@@ -3,6 +3,7 @@ import { api } from '../api/client';
 import { isRefusal } from '../api/errors';
 import type { Schemas } from '../api/types';
 import { invalidateOwnCourses } from '../courses/queries';
+import { createSerialQueue } from '../serial-queue';
 import { getStorageUserId } from '../session/store';
 import { Collection } from '../storage/collection';
 import { mergeRanges, type WatchedRange } from './watched-ranges';
@@ -76,12 +77,11 @@ async function sendAllRecords(): Promise<SavedProgress> {
   return savedProgress;
 }
 
-let lastFlush: Promise<SavedProgress> = Promise.resolve(new Map());
+const runSerially = createSerialQueue();
 
 /** Sends the signed-in user's queue, after any earlier send, so positions arrive in order. */
 export function flushProgressQueue(): Promise<SavedProgress> {
-  lastFlush = lastFlush.then(sendAllRecords, sendAllRecords);
-  return lastFlush;
+  return runSerially(sendAllRecords);
 }
 
 /** Sends the queue and refreshes the screens that show progress. */

@@ -1,5 +1,6 @@
 import { api } from '../api/client';
 import { invalidateQueryGroups } from '../api/query-client';
+import { createSerialQueue } from '../serial-queue';
 import { sessionStore } from '../session/store';
 import { Collection } from '../storage/collection';
 import { type AlertHistory, selectNewNotifications, updateAlertHistory } from './alert-history';
@@ -30,7 +31,7 @@ async function fetchAndAlert(): Promise<number> {
   return unread.unreadCount;
 }
 
-let lastPoll: Promise<unknown> = Promise.resolve();
+const runSerially = createSerialQueue();
 let queuedPoll: Promise<number> | undefined;
 
 function startQueuedPoll(): Promise<number> {
@@ -44,7 +45,6 @@ function startQueuedPoll(): Promise<number> {
  * history of the one before; calls made during a poll share the next one.
  */
 export function pollNotifications(): Promise<number> {
-  queuedPoll ??= lastPoll.then(startQueuedPoll, startQueuedPoll);
-  lastPoll = queuedPoll;
+  queuedPoll ??= runSerially(startQueuedPoll);
   return queuedPoll;
 }

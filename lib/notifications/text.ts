@@ -27,7 +27,7 @@ export function describeNotification(i18n: I18n, notification: Notification): No
       other: `${replyCount} replies from ${teacherName}`,
     })}`,
   );
-  return { title, subtitle, body: replyPreview?.replace(/\s+/g, ' ') ?? i18n.t(msg`Photo`) };
+  return { title, subtitle, body: replyPreview?.replace(/\s+/g, ' ') ?? i18n.t(msg`Image`) };
 }
 
 export function describeAlert(i18n: I18n, alert: Alert): NotificationText {

@@ -2,6 +2,7 @@ import { msg } from '@lingui/core/macro';
 import { create } from 'zustand';
 import { isolateText } from '../format/bidi';
 import { i18n } from '../i18n';
+import { createSerialQueue } from '../serial-queue';
 import { showToast } from '../toast';
 import { startAttemptTimer } from './attempt-timer';
 import type { QuizClock } from './clock';
@@ -29,8 +30,8 @@ async function handleTick(userId: string, attempt: StoredAttempt, clock: QuizClo
  */
 export function watchDeadlines(userId: string): () => void {
   const stopFunctions = new Map<string, () => void>();
+  const runSerially = createSerialQueue();
   let isStopped = false;
-  let lastUpdate = Promise.resolve();
 
   async function startTimer(attempt: StoredAttempt): Promise<void> {
     const { attemptId, deadlineAt } = attempt;
@@ -63,7 +64,7 @@ export function watchDeadlines(userId: string): () => void {
   }
 
   function scheduleUpdate(): void {
-    lastUpdate = lastUpdate.then(updateTimers, updateTimers);
+    void runSerially(updateTimers);
   }
 
   const unsubscribe = storedAttempts.subscribe(scheduleUpdate);

@@ -2,6 +2,7 @@ import { api } from '../api/client';
 import type { ApiErrorCode } from '../api/errors';
 import type { Schemas } from '../api/types';
 import { prefetchImages } from '../images';
+import { createSerialQueue } from '../serial-queue';
 import { Collection } from '../storage/collection';
 import { createClock, type QuizClock, readDeviceClocks } from './clock';
 
@@ -49,14 +50,8 @@ export async function startAttempt(userId: string, quizId: string): Promise<stri
   return attemptId;
 }
 
-let lastChange: Promise<unknown> = Promise.resolve();
-
-/** Runs changes one at a time, so an answer and the timer's expiry cannot overwrite each other. */
-function runExclusively(change: () => Promise<void>): Promise<void> {
-  const result = lastChange.then(change, change);
-  lastChange = result;
-  return result;
-}
+/** Changes run one at a time, so an answer and the timer's expiry cannot overwrite each other. */
+const runSerially = createSerialQueue();
 
 /** Applies `getChanges` if the attempt is still stored with `expectedStatus`. */
 export function updateAttempt(
@@ -65,7 +60,7 @@ export function updateAttempt(
   expectedStatus: StoredAttempt['status'],
   getChanges: (attempt: StoredAttempt) => Partial<StoredAttempt>,
 ): Promise<void> {
-  return runExclusively(async () => {
+  return runSerially(async () => {
     const attempt = await storedAttempts.get(userId, attemptId);
     if (attempt?.status !== expectedStatus) return;
     await storedAttempts.put(userId, attemptId, { ...attempt, ...getChanges(attempt) });
@@ -73,7 +68,7 @@ export function updateAttempt(
 }
 
 export function removeAttempt(userId: string, attemptId: string): Promise<void> {
-  return runExclusively(async () => {
+  return runSerially(async () => {
     await storedAttempts.remove(userId, attemptId);
     await storedClocks.remove(userId, attemptId);
   });

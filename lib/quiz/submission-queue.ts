@@ -3,6 +3,8 @@ import { api } from '../api/client';
 import { isRefusal } from '../api/errors';
 import { invalidateQueryGroups, queryClient } from '../api/query-client';
 import type { Schemas } from '../api/types';
+import { invalidateOwnCourses } from '../courses/queries';
+import { createSerialQueue } from '../serial-queue';
 import { getStorageUserId } from '../session/store';
 import {
   type AttemptProgress,
@@ -13,8 +15,6 @@ import {
   updateAttempt,
 } from './stored-attempts';
 
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 60_000;
 /** The server's bound. Only a wall clock that changed by decades could exceed it. */
 const MAX_ELAPSED_SEC = 2 ** 31 - 1;
 
@@ -30,12 +30,6 @@ export const submissionQueueStore = create<QueueState>()(() => ({
   failureCount: 0,
   lastResult: null,
 }));
-
-/** Exponential backoff with jitter, so a whole class does not retry at the same moment. */
-export function calculateRetryDelayMs(failureCount: number, randomFraction: number): number {
-  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  return delayMs * (0.5 + randomFraction / 2);
-}
 
 function calculateElapsedSec(attempt: StoredAttempt, remainingMs: number): number {
   const elapsedMs =
@@ -77,7 +71,8 @@ async function sendSubmission(userId: string, attempt: StoredAttempt): Promise<v
     queryClient.setQueryData(['attempts', attemptId], result);
     submissionQueueStore.setState({ lastResult: result });
     await removeAttempt(userId, attemptId);
-    void invalidateQueryGroups('progress', 'quizzes', 'courses');
+    void invalidateOwnCourses();
+    void invalidateQueryGroups('quizzes');
   } catch (error) {
     if (!isRefusal(error)) throw error;
     await updateAttempt(userId, attemptId, 'queued', () => ({
@@ -108,10 +103,9 @@ async function runPass(): Promise<void> {
   }));
 }
 
-let lastPass = Promise.resolve();
+const runSerially = createSerialQueue();
 
 /** Sends the current user's queue after any pass that is under way. Never rejects. */
 export function sendQueuedSubmissions(): Promise<void> {
-  lastPass = lastPass.then(runPass);
-  return lastPass;
+  return runSerially(runPass);
 }

@@ -31,6 +31,14 @@ async function signOutOffline() {
   onlineManager.setOnline(true);
 }
 
+test('a sign-out is sent once although the account syncs at the same moment', async () => {
+  await signIn();
+  mockRoute('POST /auth/sign-out', undefined);
+  await signOut();
+  await syncAccount();
+  expect(getRequests('POST /auth/sign-out')).toHaveLength(1);
+});
+
 describe('signing out offline', () => {
   test("ends the server's session later, once, with the old token", async () => {
     const user = await signIn();

@@ -4,6 +4,8 @@ import { createErrorReply, getRequests, mockRoute } from '../support/mock-api';
 import { renderApp, setOnline } from '../support/render-app';
 import { signIn, signInTeacher } from '../support/users';
 
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3', scheme: 'mirqat' } }));
+
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
@@ -23,6 +25,17 @@ test('a theme chosen offline reaches the account after reconnecting', async () =
   fireEvent.press(await screen.findByRole('tab', { name: 'Night' }));
   await setOnline(true);
   await waitFor(() => expect(getRequests('PATCH /me')[0]?.body.theme).toBe('night'));
+});
+
+test('the version is shown', async () => {
+  await renderApp('/settings');
+  expect(await screen.findByText(/version .?1\.2\.3/)).toBeOnTheScreen();
+});
+
+test('a guest can read the privacy page', async () => {
+  await renderApp('/settings');
+  await pressButton('Privacy');
+  expect(await screen.findByText('What we never collect')).toBeOnTheScreen();
 });
 
 test('a saved name is shown', async () => {
@@ -51,6 +64,7 @@ test('an approval adds the Dashboard without signing in again', async () => {
   mockRoute('GET /me', { ...user, role: 'teacher', teacherStatus: 'approved' });
   await setOnline(true);
   expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
+  expect(await screen.findByText(/approved as a teacher/)).toBeOnTheScreen();
 });
 
 test('a teacher is told which courses to unpublish before deletion', async () => {

@@ -28,6 +28,11 @@ async function enterCode(reply) {
   fireEvent.changeText(await screen.findByLabelText('Verification code'), '123456');
 }
 
+test('a guest who tapped locked content is told that a subscription code comes next', async () => {
+  await renderApp('/sign-in?next=%2Fredeem');
+  expect(await screen.findByText(/then enter the subscription code/)).toBeOnTheScreen();
+});
+
 test('an invalid number shows its error and sends nothing', async () => {
   await submitPhone('0770');
   expect(await screen.findByText('Enter a valid mobile number.')).toBeOnTheScreen();
@@ -131,6 +136,7 @@ describe('an account without a name', () => {
       displayName: 'Noor Jasim',
       requestTeacherRole: true,
     });
+    expect(screen.getByText(/request was sent/)).toBeOnTheScreen();
   });
 
   test('leaves Profile Setup only by signing out', async () => {

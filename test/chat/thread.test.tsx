@@ -69,7 +69,7 @@ describe('live messages', () => {
 
   test('a reply is not read while another screen covers the thread', async () => {
     await renderJoinedThread(chat.server);
-    act(() => router.push('/privacy'));
+    act(() => router.navigate('/privacy'));
     chat.server.sendReply('Because');
     await screen.findByText('Because', { includeHiddenElements: true });
     act(() => router.back());

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { findLectureToContinue } from '@/lib/courses/content';
-import { mockRoute } from '../support/mock-api';
+import { getRequests, mockRoute } from '../support/mock-api';
 import { renderApp } from '../support/render-app';
 import { signIn, signInTeacher } from '../support/users';
 import { createCourseDetail, createLecture } from './fixtures';
@@ -17,15 +17,30 @@ afterEach(() => jest.restoreAllMocks());
 test('a locked lecture leads a student to Redeem Code, and then to the lecture', async () => {
   await signIn();
   await openCourse({ access: 'not_enrolled' });
-  const push = jest.spyOn(router, 'push').mockImplementation(() => {});
+  const navigate = jest.spyOn(router, 'navigate').mockImplementation(() => {});
   fireEvent.press(screen.getByText('Dielectrics'));
-  expect(push).toHaveBeenCalledWith('/redeem?courseId=course-1&next=%2Flectures%2Flecture-2');
+  expect(navigate).toHaveBeenCalledWith('/redeem?courseId=course-1&next=%2Flectures%2Flecture-2');
 });
 
 test('a student on an unbound device is offered to activate it', async () => {
   await signIn();
   await openCourse({ access: 'device_not_bound' });
   expect(screen.getByRole('button', { name: 'Activate on this device' })).toBeOnTheScreen();
+});
+
+test('a chat that is ready after the student has left the course does not open', async () => {
+  await signIn();
+  await openCourse();
+  let sendReply;
+  mockRoute('POST /threads', () => new Promise((resolve) => (sendReply = resolve)));
+  fireEvent.press(screen.getByRole('button', { name: 'Ask the teacher' }));
+  await waitFor(() => expect(getRequests('POST /threads')).toHaveLength(1));
+  await act(async () => router.back());
+  const navigate = jest.spyOn(router, 'navigate').mockImplementation(() => {});
+
+  await act(async () => sendReply({ id: 'thread-1' }));
+
+  expect(navigate).not.toHaveBeenCalled();
 });
 
 test('the owner sees only the lectures that students see', async () => {

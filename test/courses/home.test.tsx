@@ -23,6 +23,12 @@ test('an empty catalogue says so', async () => {
   expect(await screen.findByText('No courses yet')).toBeOnTheScreen();
 });
 
+test('a card shows the title, teacher, subject and number of free lectures', async () => {
+  await renderApp();
+  const card = await screen.findByRole('button', { name: /Sixth Grade Physics/ });
+  expect(card).toHaveTextContent(/Sixth Grade Physics.*Haider Kadhim.*Physics.*1 free/);
+});
+
 test('typing sends one search, after the last key', async () => {
   await renderApp();
   const searchField = screen.getByPlaceholderText('Search courses or teachers');

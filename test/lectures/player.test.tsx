@@ -122,6 +122,15 @@ describe('position', () => {
     expect(getPlayer().currentTime).toBe(5);
     expect(getRequests(SAVE_ROUTE)).toEqual([]);
   });
+
+  test("a guest's is kept after signing in", async () => {
+    await endSession();
+    await openLecture();
+    await playFor(5);
+    await act(signIn);
+    await finishLoading('link-2');
+    expect(getPlayer().currentTime).toBe(5);
+  });
 });
 
 describe('recovery', () => {
@@ -175,7 +184,7 @@ describe('lock screen', () => {
     mockRoute(STREAM_ROUTE, REVOKED);
     await renderApp('/lectures/lecture-1');
     await screen.findByText('Your subscription has ended');
-    await act(async () => router.push('/redeem'));
+    await act(async () => router.navigate('/redeem'));
     mockLecture('lecture-1');
     await act(async () => router.back());
     await finishLoading();
@@ -185,7 +194,7 @@ describe('lock screen', () => {
 
 test('playback pauses behind another screen', async () => {
   await openLecture();
-  await act(async () => router.push('/teachers/teacher-1'));
+  await act(async () => router.navigate('/teachers/teacher-1'));
   expect(getPlayer().playing).toBe(false);
 });
 
@@ -211,6 +220,17 @@ describe('in the background', () => {
     await sendAppToBackground();
     expect(getPlayer().playing).toBe(true);
   });
+});
+
+test('the screen stays awake during playback', async () => {
+  await openLecture();
+  expect(getPlayer().keepScreenOnWhilePlaying).toBe(true);
+});
+
+test('full screen is landscape', async () => {
+  await openLecture();
+  const { fullscreenOptions } = screen.UNSAFE_getByType(VideoView).props;
+  expect(fullscreenOptions).toEqual({ enable: true, orientation: 'landscape' });
 });
 
 test('the chosen speed is applied and remembered', async () => {

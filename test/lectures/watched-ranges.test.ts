@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { mergeRanges, WatchedRangeTracker } from '@/lib/lectures/watched-ranges';
+import { PLAYBACK_RATES } from '@/lib/lectures/playback-state';
+import {
+  mergeRanges,
+  TIME_UPDATE_INTERVAL_SEC,
+  WatchedRangeTracker,
+} from '@/lib/lectures/watched-ranges';
 
 function listSeconds(ranges) {
   return ranges.flatMap(([startSec, endSec]) =>
@@ -51,4 +56,11 @@ test('a range is taken once', () => {
   const tracker = new WatchedRangeTracker(10);
   tracker.playTo(11);
   expect([tracker.takeRanges(), tracker.takeRanges()]).toEqual([[[10, 11]], []]);
+});
+
+test.each(PLAYBACK_RATES)('playback at %d× counts every second', (rate) => {
+  const tracker = new WatchedRangeTracker(0);
+  const stepSec = rate * TIME_UPDATE_INTERVAL_SEC;
+  for (let stepCount = 1; stepCount <= 40; stepCount++) tracker.playTo(stepCount * stepSec);
+  expect(tracker.takeRanges()).toEqual([[0, 40 * stepSec]]);
 });

@@ -29,7 +29,7 @@ test('a reply that is only an image is described as a photo', async () => {
   const { inbox } = await setUpList();
   inbox.addReply('thread-2', null);
   await openList();
-  expect(screen.getByText('Photo')).toBeOnTheScreen();
+  expect(screen.getByText('Image')).toBeOnTheScreen();
 });
 
 test('old notifications follow a language switch', async () => {

@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { runBackgroundWork } from '@/lib/background-work';
+import { calculateRetryDelayMs } from '@/lib/backoff';
 import { getDeviceServices } from '@/lib/device/services';
 import { storedAttempts, updateAttempt } from '@/lib/quiz/stored-attempts';
 import {
-  calculateRetryDelayMs,
   enqueueSubmission,
   resendSubmission,
   sendQueuedSubmissions,

@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { QuestionForm } from '@/components/quiz/QuestionForm';
 import { timeLeftStore } from '@/lib/quiz/deadlines';
 import { storedAttempts, storedClocks } from '@/lib/quiz/stored-attempts';
+import { enqueueSubmission } from '@/lib/quiz/submission-queue';
 import { endSession } from '@/lib/session/store';
 import { createErrorReply, getRequests, mockRoute } from '../support/mock-api';
 import { killApp, renderApp, setOnline } from '../support/render-app';
@@ -76,6 +77,18 @@ test('offline, the start screen explains that a connection is needed', async () 
   expect(startButton).toBeDisabled();
 });
 
+test('a retake is not called a first attempt while the history reloads', async () => {
+  await renderApp('/quizzes/quiz-1');
+  await screen.findByText(/your first attempt/);
+  mockRoute('GET /me/attempts', () => new Promise(() => {}));
+  await act(async () => {
+    await storeOpenAttempt(student);
+    await enqueueSubmission(student.id, ATTEMPT_ID);
+  });
+
+  await waitFor(() => expect(screen.queryByText(/your first attempt/)).toBeNull());
+});
+
 test('a locked quiz cannot be started', async () => {
   mockOverview({ access: 'not_enrolled', hasAccess: false });
   await renderApp('/quizzes/quiz-1');
@@ -94,6 +107,15 @@ test("starting prefetches every question's image", async () => {
 
   expect(await screen.findByText('Question 1 of 2')).toBeOnTheScreen();
   expect(prefetchSpy.mock.calls[0][0]).toEqual([expect.stringContaining('/images/diagram')]);
+});
+
+test('the grid jumps to a question', async () => {
+  await storeOpenAttempt(student);
+  await renderApp(`/take/${ATTEMPT_ID}`);
+  await pressButton('All questions');
+  await pressButton('Question 3, answered');
+
+  expect(await screen.findByText('Text of question 3')).toBeOnTheScreen();
 });
 
 test('Submit is disabled and points to the unanswered question until all are answered', async () => {

@@ -5,9 +5,9 @@ import { AttemptHistory } from '@/components/progress/AttemptHistory';
 import { CompletionSummary } from '@/components/progress/CompletionSummary';
 import { CourseScores } from '@/components/progress/CourseScores';
 import { MistakesCard } from '@/components/progress/MistakesCard';
+import { NoResultsState } from '@/components/progress/NoResultsState';
 import { ProgressSkeleton } from '@/components/progress/ProgressSkeleton';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -30,15 +30,8 @@ export default function CourseProgressScreen(): ReactNode {
   const { unsentAttempts } = useStoredAttempts({ courseId, quizId });
   const course = progressQuery.data?.items.find(({ id }) => id === courseId);
 
-  const openCourse = (): void => router.push(`/courses/${courseId}`);
-  const emptyState = (
-    <EmptyState
-      icon="stats-chart-outline"
-      title={t`No results yet`}
-      message={t`Finish your first quiz to see your scores here.`}
-      action={{ label: t`Open the course`, onPress: openCourse }}
-    />
-  );
+  const openCourse = (): void => router.navigate(`/courses/${courseId}`);
+  const emptyState = <NoResultsState courseId={courseId} />;
 
   return (
     <Screen header={<ScreenHeader title={t`Course progress`} />}>

@@ -22,6 +22,8 @@ export default function QuizStartScreen(): ReactNode {
   const historyQuery = useAttemptHistory({ quizId });
   const { unsentAttempts } = useStoredAttempts({ quizId });
   const canStart = quizQuery.data?.hasAccess && !getBlockingError(quizQuery);
+  // Until it is refreshed, the saved history lacks the attempt that was just submitted.
+  const isHistoryCurrent = historyQuery.fetchStatus === 'idle' && historyQuery.isSuccess;
   const best = formatPercentage(quizQuery.data?.bestPercentage ?? null);
 
   return (
@@ -44,9 +46,11 @@ export default function QuizStartScreen(): ReactNode {
                 )
               }
               emptyState={
-                <AppText color="textMuted" isCentered className="py-4">
-                  {t`This will be your first attempt. Good luck!`}
-                </AppText>
+                isHistoryCurrent && (
+                  <AppText color="textMuted" isCentered className="py-4">
+                    {t`This will be your first attempt. Good luck!`}
+                  </AppText>
+                )
               }
             />
           ) : (
