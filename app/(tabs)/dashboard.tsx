@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { DashboardCourseCard } from '@/components/dashboard/DashboardCourseCard';
 import { DashboardOverview } from '@/components/dashboard/DashboardOverview';
 import { BrandHeader } from '@/components/ui/BrandHeader';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { SkeletonBlock, SkeletonRows, SkeletonStatTiles } from '@/components/ui/Skeleton';
 import { UploadQueueButton } from '@/components/uploads/UploadQueueButton';
 import { useRefreshControl } from '@/hooks/app/useRefreshControl';
 import { useUser } from '@/hooks/app/useUser';
@@ -47,11 +47,7 @@ export default function DashboardScreen(): ReactNode {
 function DashboardSkeleton(): ReactNode {
   return (
     <>
-      <View className="flex-row gap-2">
-        <SkeletonBlock className="h-[76px] flex-1 rounded-card" />
-        <SkeletonBlock className="h-[76px] flex-1 rounded-card" />
-        <SkeletonBlock className="h-[76px] flex-1 rounded-card" />
-      </View>
+      <SkeletonStatTiles />
       <SkeletonBlock className="h-[52px] rounded-control" />
       <SkeletonRows rowCount={3} />
     </>

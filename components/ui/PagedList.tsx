@@ -66,6 +66,7 @@ export function PagedList<Item extends { id: string }>({
         // Fetching a page would cancel a refresh that is under way.
         if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
       }}
+      windowSize={7}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

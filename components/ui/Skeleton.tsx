@@ -27,6 +27,17 @@ export function SkeletonBlock({ className }: { className: string }): ReactNode {
   return <View className={`bg-track ${className}`} />;
 }
 
+/** The placeholder for three StatTiles. */
+export function SkeletonStatTiles(): ReactNode {
+  return (
+    <View className="flex-row gap-2">
+      <SkeletonBlock className="h-[76px] flex-1 rounded-card" />
+      <SkeletonBlock className="h-[76px] flex-1 rounded-card" />
+      <SkeletonBlock className="h-[76px] flex-1 rounded-card" />
+    </View>
+  );
+}
+
 /** Placeholder cards with two lines, after a circle or a course thumbnail. */
 export function SkeletonRows({
   rowCount = 5,
