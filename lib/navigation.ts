@@ -10,7 +10,8 @@ export function goBack(): void {
 /** Ends Sign-in or Redeem Code: continues to the path in `next`, or returns to the caller. */
 export function finishFlow(next?: string): void {
   // `next` can arrive in a deep link, so only a path inside the app is followed.
-  if (next && /^\/[^/\\]/.test(next)) router.replace(next);
+  // dismissTo returns to that screen if it is in the stack, and otherwise replaces this one.
+  if (next && /^\/[^/\\]/.test(next)) router.dismissTo(next);
   else goBack();
 }
 

@@ -2,7 +2,7 @@ import { experimental_createQueryPersister } from '@tanstack/query-persist-clien
 import { type Query, QueryClient } from '@tanstack/react-query';
 import { getStorageUserId, sessionStore } from '../session/store';
 import { Collection, GUEST_USER_ID } from '../storage/collection';
-import { isRefusal } from './errors';
+import { getErrorCode, isRefusal } from './errors';
 import type { QueryGroup } from './query-keys';
 
 /** Increase this when a reply changes shape in a way that the screens cannot read. */
@@ -15,6 +15,11 @@ const cachedQueries = new Collection<string>('query-cache');
 
 function isPersisted(query: Query): boolean {
   return !query.meta?.isTransient;
+}
+
+function shouldRetry(failureCount: number, error: Error): boolean {
+  if (isRefusal(error) || getErrorCode(error) === 'unauthenticated') return false;
+  return failureCount < MAX_RETRY_COUNT;
 }
 
 // Each query is a row of its own, read on first use, so launching never loads the whole cache.
@@ -36,7 +41,7 @@ export const queryClient = new QueryClient({
       persister: persister.persisterFn,
       networkMode: 'offlineFirst',
       staleTime: STALE_TIME_MS,
-      retry: (failureCount, error) => !isRefusal(error) && failureCount < MAX_RETRY_COUNT,
+      retry: shouldRetry,
     },
     // An action fails at once when offline, instead of running at some later moment.
     mutations: { networkMode: 'always' },

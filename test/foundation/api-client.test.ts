@@ -1,7 +1,8 @@
 import { api } from '@/lib/api/client';
 import { isRefusal } from '@/lib/api/errors';
+import { queryClient } from '@/lib/api/query-client';
 import { sessionStore } from '@/lib/session/store';
-import { createErrorReply, mockRoute, requests } from '../support/mock-api';
+import { createErrorReply, getRequests, mockRoute, requests } from '../support/mock-api';
 import { signIn } from '../support/users';
 
 const captureError = (request) => request.catch((error) => error);
@@ -43,4 +44,13 @@ test('a reply that arrives after another user signed in is discarded', async () 
     return firstUser;
   });
   await expect(api.get('/me')).rejects.toMatchObject({ code: 'network_error' });
+});
+
+test('a query that needs a session is not retried for a guest', async () => {
+  mockRoute('GET /me', createErrorReply(401, 'unauthenticated'));
+  await queryClient.prefetchQuery({
+    queryKey: ['courses'],
+    queryFn: () => api.get('/me'),
+  });
+  expect(getRequests('GET /me')).toHaveLength(1);
 });
