@@ -5,6 +5,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Stepper } from '@/components/ui/Stepper';
+import { useActionAfterClose } from '@/hooks/app/useActionAfterClose';
 
 interface MoveQuestionSheetProps {
   isVisible: boolean;
@@ -22,19 +23,20 @@ export function MoveQuestionSheet({
 }: MoveQuestionSheetProps): ReactNode {
   const { t } = useLingui();
   const [chosenPosition, setChosenPosition] = useState<number>();
-  const [isConfirmed, setIsConfirmed] = useState(false);
+  // A distant move unmounts the question's row and this sheet with it, so the sheet closes first.
+  const { closeAndRun, handleClosed } = useActionAfterClose(sheetProps.onClose);
   const questionNumber = index + 1;
   const position = chosenPosition ?? questionNumber;
 
-  // A distant move unmounts the question's row and this sheet with it, so the sheet closes first.
-  function handleClosed(): void {
-    if (isConfirmed) onMove(position - 1);
-    setChosenPosition(undefined);
-    setIsConfirmed(false);
-  }
-
   return (
-    <BottomSheet {...sheetProps} onClosed={handleClosed} title={t`Move question ${questionNumber}`}>
+    <BottomSheet
+      {...sheetProps}
+      onClosed={() => {
+        handleClosed();
+        setChosenPosition(undefined);
+      }}
+      title={t`Move question ${questionNumber}`}
+    >
       <View className="flex-row flex-wrap gap-x-2">
         <Chip
           icon="arrow-up"
@@ -59,10 +61,7 @@ export function MoveQuestionSheet({
       <Button
         label={t`Move the question`}
         isDisabled={position === questionNumber}
-        onPress={() => {
-          setIsConfirmed(true);
-          sheetProps.onClose();
-        }}
+        onPress={() => closeAndRun(() => onMove(position - 1))}
       />
     </BottomSheet>
   );

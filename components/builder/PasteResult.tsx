@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import type { ParsedQuestion, ParseError, ParseErrorReason } from '@/lib/builder/aiken';
 import { isolateText } from '@/lib/format/bidi';
+import { isolateFormulas } from '@/lib/format/user-text';
 
 const MAX_EXCERPT_LENGTH = 40;
 
@@ -38,7 +39,7 @@ export function PasteResult({ result }: { result: ParsedQuestion | ParseError })
   }
   return (
     <Card className="gap-1 p-3">
-      <AppText weight="semibold">{result.text}</AppText>
+      <AppText weight="semibold">{isolateFormulas(result.text)}</AppText>
       {result.options.map((option, index) => {
         const isCorrect = index === result.correctIndex;
         return (
@@ -53,7 +54,7 @@ export function PasteResult({ result }: { result: ParsedQuestion | ParseError })
               color={isCorrect ? 'success' : 'textMuted'}
               className="flex-1"
             >
-              {option}
+              {isolateFormulas(option)}
             </AppText>
             {isCorrect && <AppText variant="small" color="success">{t`Correct answer`}</AppText>}
           </View>

@@ -8,6 +8,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
+import { useActionAfterClose } from '@/hooks/app/useActionAfterClose';
 import { parseAiken } from '@/lib/builder/aiken';
 import { MAX_QUESTION_COUNT } from '@/lib/builder/limits';
 import { createQuestion, type QuestionForm } from '@/lib/builder/quiz-form';
@@ -25,7 +26,7 @@ export function PasteSheet({ capacity, onAdd, ...sheetProps }: PasteSheetProps):
   const { t } = useLingui();
   const [pastedText, setPastedText] = useState('');
   const [isClipboardEmpty, setIsClipboardEmpty] = useState(false);
-  const [isAdded, setIsAdded] = useState(false);
+  const { closeAndRun, handleClosed } = useActionAfterClose(sheetProps.onClose);
   const deferredText = useDeferredValue(pastedText);
   const { questions, errors } = useMemo(() => parseAiken(deferredText), [deferredText]);
   const acceptedQuestions = questions.slice(0, capacity);
@@ -43,23 +44,12 @@ export function PasteSheet({ capacity, onAdd, ...sheetProps }: PasteSheetProps):
         createQuestion({ text, options, correctIndex, explanation }),
       ),
     );
-    setIsAdded(true);
-    sheetProps.onClose();
-  }
-
-  /** The unread blocks stay in the field, so the teacher can correct and add them later. */
-  function removeAddedText(): void {
-    if (isAdded) setPastedText(errors.map((error) => error.source).join('\n\n'));
-    setIsAdded(false);
+    // The unread blocks stay in the field, so the teacher can correct and add them later.
+    setPastedText(errors.map((error) => error.source).join('\n\n'));
   }
 
   return (
-    <BottomSheet
-      {...sheetProps}
-      onClosed={removeAddedText}
-      title={t`Paste questions`}
-      hasOwnScrolling
-    >
+    <BottomSheet {...sheetProps} onClosed={handleClosed} title={t`Paste questions`} hasOwnScrolling>
       <FlatList
         data={[...errors, ...acceptedQuestions]}
         renderItem={({ item }) => (
@@ -117,12 +107,17 @@ export function PasteSheet({ capacity, onAdd, ...sheetProps }: PasteSheetProps):
       />
       <View className="flex-row gap-2">
         <Button
-          className="flex-1"
+          className="shrink grow"
           label={t`${plural(count, { 0: 'Add the questions', one: 'Add 1 question', other: `Add ${count} questions` })}`}
-          isDisabled={count === 0 || isAdded || deferredText !== pastedText}
-          onPress={addQuestions}
+          isDisabled={count === 0 || deferredText !== pastedText}
+          onPress={() => closeAndRun(addQuestions)}
         />
-        <Button variant="secondary" label={t`Cancel`} onPress={sheetProps.onClose} />
+        <Button
+          variant="secondary"
+          label={t`Cancel`}
+          className="shrink"
+          onPress={sheetProps.onClose}
+        />
       </View>
     </BottomSheet>
   );

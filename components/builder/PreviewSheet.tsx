@@ -12,6 +12,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Tag } from '@/components/ui/Tag';
 import type { QuestionForm } from '@/lib/builder/quiz-form';
 import { formatMarkCount } from '@/lib/format/counts';
+import { isolateFormulas } from '@/lib/format/user-text';
 
 interface PreviewSheetProps {
   isVisible: boolean;
@@ -45,11 +46,12 @@ export function PreviewSheet({ questions, ...sheetProps }: PreviewSheetProps): R
         <Button
           variant="secondary"
           label={t`Previous`}
+          className="shrink"
           isDisabled={index === 0}
           onPress={() => setIndex(index - 1)}
         />
         <Button
-          className="flex-1"
+          className="shrink grow"
           label={isLast ? t`Done` : t`Next`}
           onPress={isLast ? sheetProps.onClose : () => setIndex(index + 1)}
         />
@@ -85,7 +87,7 @@ function PreviewQuestion({ question }: { question: QuestionForm }): ReactNode {
         />
       ))}
       {hasAnswered && question.explanation !== '' && (
-        <Notice tone="accent" icon="bulb-outline" message={question.explanation} />
+        <Notice tone="accent" icon="bulb-outline" message={isolateFormulas(question.explanation)} />
       )}
       {hasAnswered && (
         <AppText

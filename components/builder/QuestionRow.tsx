@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { NumberCircle } from '@/components/ui/NumberCircle';
 import type { QuestionForm } from '@/lib/builder/quiz-form';
 import { validateQuestion } from '@/lib/builder/validation';
+import { isolateFormulas } from '@/lib/format/user-text';
 
 export const QUESTION_ROW_HEIGHT = 56;
 
@@ -43,7 +44,7 @@ export const QuestionRow = memo(function QuestionRow({
     >
       <NumberCircle value={questionNumber} />
       <AppText color={text ? 'text' : 'textMuted'} numberOfLines={1} className="flex-1">
-        {summary}
+        {isolateFormulas(summary)}
       </AppText>
       {question.imageKey && <Icon name="image-outline" size={18} color="textMuted" />}
       {isInvalid && <Icon name="alert-circle" size={20} color="danger" />}

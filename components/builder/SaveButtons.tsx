@@ -39,7 +39,7 @@ export function SaveButtons({
         <View className="flex-row gap-2">
           <Button
             label={t`Publish the quiz`}
-            className="flex-1"
+            className="shrink grow"
             isLoading={pendingRequest?.published === true}
             isDisabled={isBusy}
             onPress={() => submit(true)}
@@ -47,6 +47,7 @@ export function SaveButtons({
           <Button
             variant="secondary"
             label={t`Save as draft`}
+            className="shrink"
             isLoading={pendingRequest?.published === false}
             isDisabled={isBusy}
             onPress={() => submit(false)}

@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { setStringAsync } from 'expo-clipboard';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
+import { useActionAfterClose } from '@/hooks/app/useActionAfterClose';
 import type { CodeChange } from '@/hooks/codes/useCodes';
 import { useShareCode } from '@/hooks/codes/useShareCode';
 import { formatCode } from '@/lib/codes/code-text';
@@ -35,18 +36,8 @@ export function CodeDetailsSheet({
 }: CodeDetailsSheetProps): ReactNode {
   const { t, i18n } = useLingui();
   const shareCode = useShareCode(courseTitle);
-  const chosenAction = useRef<(() => void) | null>(null);
-
-  // Each action opens another sheet or shows a toast, which this sheet would block or cover.
-  function runAfterClosing(action: () => void): void {
-    chosenAction.current = action;
-    onClose();
-  }
-
-  function runChosenAction(): void {
-    chosenAction.current?.();
-    chosenAction.current = null;
-  }
+  // iOS cannot present the share sheet or a confirmation while this sheet is shown.
+  const { closeAndRun, handleClosed } = useActionAfterClose(onClose);
 
   async function copyCode(): Promise<void> {
     await setStringAsync(formatCode(code.code));
@@ -54,7 +45,7 @@ export function CodeDetailsSheet({
   }
 
   return (
-    <BottomSheet isVisible={isVisible} onClose={onClose} onClosed={runChosenAction}>
+    <BottomSheet isVisible={isVisible} onClose={onClose} onClosed={handleClosed}>
       <View className="items-center gap-1 py-1">
         <CodeStateTag state={code.state} />
         <CodeText code={code.code} isLarge />
@@ -68,14 +59,14 @@ export function CodeDetailsSheet({
             label={t`Share`}
             icon="share-social-outline"
             className="flex-1"
-            onPress={() => runAfterClosing(() => shareCode(code))}
+            onPress={() => closeAndRun(() => shareCode(code))}
           />
           <Button
             label={t`Copy`}
             icon="copy-outline"
             variant="secondary"
             className="flex-1"
-            onPress={() => runAfterClosing(copyCode)}
+            onPress={() => closeAndRun(copyCode)}
           />
         </View>
       )}
@@ -84,13 +75,13 @@ export function CodeDetailsSheet({
         <ListRow
           title={t`Export this code's batch`}
           leading={<IconCircle icon="document-text-outline" size={36} />}
-          onPress={() => runAfterClosing(onExportBatch)}
+          onPress={() => closeAndRun(onExportBatch)}
         />
         {code.devices.length > 0 && (
           <ListRow
             title={t`Reset devices`}
             leading={<IconCircle icon="refresh-outline" size={36} />}
-            onPress={() => runAfterClosing(() => onRequestChange('reset-devices'))}
+            onPress={() => closeAndRun(() => onRequestChange('reset-devices'))}
           />
         )}
         {code.state !== 'revoked' && (
@@ -98,7 +89,7 @@ export function CodeDetailsSheet({
             title={t`Revoke code`}
             titleColor="danger"
             leading={<IconCircle icon="ban-outline" tone="danger" size={36} />}
-            onPress={() => runAfterClosing(() => onRequestChange('revoke'))}
+            onPress={() => closeAndRun(() => onRequestChange('revoke'))}
           />
         )}
       </View>

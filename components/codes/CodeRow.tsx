@@ -18,7 +18,7 @@ export const CodeRow = memo(function CodeRow({ code, onSelect }: CodeRowProps): 
     <Pressable
       role="button"
       onPress={() => onSelect(code)}
-      className="flex-row items-center gap-2 py-3 active:opacity-60"
+      className="flex-row gap-2 py-3 active:opacity-60"
     >
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -29,7 +29,9 @@ export const CodeRow = memo(function CodeRow({ code, onSelect }: CodeRowProps): 
           {describeCode(i18n, code)}
         </AppText>
       </View>
-      <Icon name="ellipsis-vertical" size={18} color="textMuted" />
+      <View className="pt-1">
+        <Icon name="ellipsis-vertical" size={18} color="textMuted" />
+      </View>
     </Pressable>
   );
 });

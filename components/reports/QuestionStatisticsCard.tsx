@@ -10,6 +10,7 @@ import { ScoreTag } from '@/components/ui/ScoreTag';
 import { Tag } from '@/components/ui/Tag';
 import type { Schemas } from '@/lib/api/types';
 import { formatCount, formatPercentage } from '@/lib/format/numbers';
+import { isolateFormulas } from '@/lib/format/user-text';
 import { getStoredImageSource } from '@/lib/images';
 
 interface QuestionStatisticsCardProps {
@@ -34,7 +35,7 @@ export const QuestionStatisticsCard = memo(function QuestionStatisticsCard({
         </View>
         <ScoreTag percentage={question.correctPercentage} />
       </View>
-      {question.text ? <AppText weight="semibold">{question.text}</AppText> : null}
+      {question.text ? <AppText weight="semibold">{isolateFormulas(question.text)}</AppText> : null}
       {question.imageKey && <QuestionImage source={getStoredImageSource(question.imageKey)} />}
       {question.options.map((option, index) => (
         <AnswerShare key={index} {...option} isCorrect={index === question.correctIndex} />
@@ -67,7 +68,7 @@ function AnswerShare({
       <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <AppText variant="caption" color={color} className="max-w-full">
-            {text}
+            {isolateFormulas(text)}
           </AppText>
           {isCorrect && <Tag tone="success" icon="checkmark" label={t`Correct answer`} />}
         </View>

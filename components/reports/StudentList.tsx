@@ -23,7 +23,11 @@ export function StudentList({ courseId, query, emptyState }: StudentListProps): 
       header={
         hasRows && (
           <View aria-hidden className="flex-row justify-between gap-3">
-            <AppText variant="caption" color="textMuted">{t`Student and completion`}</AppText>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              className="shrink"
+            >{t`Student and completion`}</AppText>
             <AppText variant="caption" color="textMuted" className="me-4">{t`Average`}</AppText>
           </View>
         )

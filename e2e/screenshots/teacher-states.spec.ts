@@ -1,4 +1,4 @@
-import { captureScreen, STATE_VARIANT } from '../support/capture';
+import { captureScreen, STATE_VARIANT, translateMessage } from '../support/capture';
 import { getButton } from '../support/controls';
 import { createClass, createQuiz, createTeacher } from '../support/factories';
 import { expect, test } from '../support/fixtures';
@@ -37,7 +37,10 @@ for (const [name, getPath] of Object.entries(SCREEN_PATHS)) {
     await captureScreen(page, `${name}-error`, STATE_VARIANT);
 
     await page.unrouteAll({ behavior: 'wait' });
-    await page.reload({ waitUntil: 'networkidle' });
+    await page.reload();
+    await expect(page.getByRole('heading').first()).toBeVisible();
+    const loadingLabel = translateMessage(STATE_VARIANT, 'Loading');
+    await expect(page.getByRole('progressbar', { name: loadingLabel })).toHaveCount(0);
     await page.context().setOffline(true);
     await captureScreen(page, `${name}-offline`, STATE_VARIANT);
   });

@@ -1,10 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { getDeviceServices } from '@/lib/device/services';
 import { mockDashboard } from '../dashboard/support';
 import { createCourseDetail } from '../editor/support';
-import { createErrorReply, mockRoute } from '../support/mock-api';
+import { createErrorReply, getRequests, mockRoute } from '../support/mock-api';
 import { renderApp } from '../support/render-app';
 import { signInTeacher } from '../support/users';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const TIMESTAMP = '2027-01-01T00:00:00.000Z';
 const ACTIVE_CODE = {
@@ -35,10 +38,12 @@ beforeEach(async () => {
     counts: { all: 1, active: 1, unused: 0, revoked: 0, expired: 0 },
   });
   await renderApp('/teacher/courses/1/codes');
-  await pressButton(/K7M2P-XQ9RD/);
 });
 
+const openCode = () => pressButton(/K7M2P-XQ9RD/);
+
 async function resetDevices() {
+  await openCode();
   await pressButton('Reset devices');
   await screen.findByText("Reset this code's devices?");
   await pressButton('Reset devices');
@@ -46,6 +51,7 @@ async function resetDevices() {
 
 test('a shared message names the course and ends with the code', async () => {
   const shareText = getDeviceServices().sharing.shareText.mockResolvedValue();
+  await openCode();
   await pressButton('Share');
   await waitFor(() =>
     expect(shareText).toHaveBeenCalledWith(expect.stringMatching(/Physics.*\nK7M2P-XQ9RD$/s)),
@@ -53,6 +59,7 @@ test('a shared message names the course and ends with the code', async () => {
 });
 
 test("a reset shows on the code's row before the refetch answers", async () => {
+  await screen.findByText(/Devices .1\/2/);
   mockRoute('GET /courses/1/codes', () => new Promise(() => {}));
   mockRoute('POST /codes/code-1/reset-devices', { ...ACTIVE_CODE, devices: [] });
   await resetDevices();
@@ -64,4 +71,28 @@ test('a failed reset keeps its sheet open with the reason', async () => {
   await resetDevices();
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(screen.getByText("Reset this code's devices?")).toBeOnTheScreen();
+});
+
+test('Copy puts the code alone on the clipboard', async () => {
+  await openCode();
+  await pressButton('Copy');
+  await screen.findByText('Code copied.');
+  expect(setStringAsync).toHaveBeenCalledWith('K7M2P-XQ9RD');
+});
+
+test('the form says that the expiry is the last day to redeem', async () => {
+  await pressButton('Create codes');
+  fireEvent.press(screen.getByRole('switch', { name: 'Last day to redeem' }));
+  expect(
+    await screen.findByText(/until the end of .* keep their access after that/),
+  ).toBeOnTheScreen();
+});
+
+test('the number of codes can be typed in Arabic digits', async () => {
+  await pressButton('Create codes');
+  fireEvent.changeText(screen.getByLabelText('Number of codes'), '١٢');
+  await pressButton('Generate');
+  await waitFor(() =>
+    expect(getRequests('POST /courses/1/codes')).toMatchObject([{ body: { codeCount: 12 } }]),
+  );
 });

@@ -15,10 +15,9 @@ async function openRedeem(access = 'not_enrolled') {
     mockRoute(`GET ${path}`, () => new Promise(() => {}));
   }
   mockRoute('GET /courses/1', createCourseDetail({ access, hasAccess: access === 'enrolled' }));
-  const replaceRoute = jest
-    .spyOn(router, 'replace')
-    .mockReset()
-    .mockImplementation(() => {});
+  const replaceRoute = jest.fn();
+  jest.spyOn(router, 'replace').mockImplementation(replaceRoute);
+  jest.spyOn(router, 'dismissTo').mockImplementation(replaceRoute);
   await renderApp('/redeem?courseId=1&next=%2Flectures%2FA');
   return replaceRoute;
 }
@@ -77,4 +76,11 @@ test('an enrolled student on a new phone needs no code', async () => {
   mockRoute('POST /courses/1/bind-device', { course: createCourseDetail() });
   fireEvent.press(await screen.findByRole('button', { name: 'Use this device' }));
   expect(await screen.findByText("You're subscribed")).toBeOnTheScreen();
+});
+
+test('"Use this device" at the limit says to ask the teacher for a reset', async () => {
+  await openRedeem('device_not_bound');
+  mockRoute('POST /courses/1/bind-device', createErrorReply(409, 'device_limit_reached'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Use this device' }));
+  expect(await screen.findByText(/Ask your teacher to reset/)).toBeOnTheScreen();
 });

@@ -1,5 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import fc from 'fast-check';
+import { runBackgroundWork } from '@/lib/background-work';
+import { getDeviceServices } from '@/lib/device/services';
 import { endSession } from '@/lib/session/store';
 import { deleteUploadFiles, getJobs, jobStore } from '@/lib/uploads/jobs';
 import { listParts, PART_BYTES } from '@/lib/uploads/parts';
@@ -304,4 +306,16 @@ describe('processing', () => {
     await finishProcessing({ isDeleted: true });
     expect(getJobs()).toEqual([]);
   });
+});
+
+test('the background task continues a stored upload', async () => {
+  onlineManager.setOnline(false);
+  await enqueue();
+  jobStore.setState({ jobs: undefined });
+  onlineManager.setOnline(true);
+
+  void runBackgroundWork(getDeviceServices());
+  await advanceTime();
+
+  expect(getJob().state).toBe('processing');
 });

@@ -16,6 +16,7 @@ import {
   useCourseStudents,
   useQuizReports,
 } from '@/hooks/reports/useReportQueries';
+import { isRefusal } from '@/lib/api/errors';
 import { openNewQuiz } from '@/lib/editor/navigation';
 import { appendCount } from '@/lib/format/numbers';
 
@@ -47,7 +48,10 @@ export default function StudentProgressScreen(): ReactNode {
         </ScreenHeader>
       }
       footer={
-        isQuizzesTab && <Button icon="add" label={t`New quiz`} onPress={() => openNewQuiz(id)} />
+        isQuizzesTab &&
+        !isRefusal(quizzesQuery.error) && (
+          <Button icon="add" label={t`New quiz`} onPress={() => openNewQuiz(id)} />
+        )
       }
     >
       <View className="px-4 pb-3">
