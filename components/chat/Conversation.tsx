@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { setStringAsync } from 'expo-clipboard';
 import type { ImageSource } from 'expo-image';
 import { type ReactNode, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { ImageSourceSheet } from '@/components/ui/ImageSourceSheet';
@@ -39,11 +38,6 @@ export function Conversation({ thread, history }: ConversationProps): ReactNode 
   const isTeacher = thread.access === 'owner';
   const canSend = isTeacher || thread.access === 'enrolled';
 
-  function pickImage(): void {
-    Keyboard.dismiss();
-    setIsPickingImage(true);
-  }
-
   async function copySelectedText(): Promise<void> {
     await setStringAsync(selectedText);
     showToast(t`Text copied`);
@@ -69,7 +63,7 @@ export function Conversation({ thread, history }: ConversationProps): ReactNode 
             <Composer
               threadId={thread.id}
               image={attachedImage}
-              onAddImage={pickImage}
+              onAddImage={() => setIsPickingImage(true)}
               onChangeImage={setAttachedImage}
               onSend={() => list.current?.scrollToOffset({ offset: 0 })}
             />

@@ -36,8 +36,15 @@ export function EnrolledCourses(): ReactNode {
 }
 
 function EnrolledCourseCard({ course }: { course: Schemas['EnrolledCourse'] }): ReactNode {
-  const { i18n } = useLingui();
+  const { t, i18n } = useLingui();
   const isLocked = course.access === 'device_not_bound';
+
+  function describeStatus(): string {
+    if (isLocked) return describeLock(i18n, course.access).title;
+    if (course.lectureCount === 0) return t`No lectures yet`;
+    return formatCompletion(i18n, course.completedLectureCount, course.lectureCount);
+  }
+
   return (
     <Card
       onPress={() => router.navigate(`/courses/${course.id}`)}
@@ -50,9 +57,7 @@ function EnrolledCourseCard({ course }: { course: Schemas['EnrolledCourse'] }): 
         </AppText>
         <ProgressBar percentage={course.completionPercentage} />
         <AppText variant="small" color={isLocked ? 'warning' : 'textMuted'} numberOfLines={1}>
-          {isLocked
-            ? describeLock(i18n, course.access).title
-            : formatCompletion(i18n, course.completedLectureCount, course.lectureCount)}
+          {describeStatus()}
         </AppText>
       </View>
     </Card>

@@ -16,17 +16,25 @@ interface LectureChipsProps {
 
 export function LectureChips({ course, lecture, playback }: LectureChipsProps): ReactNode {
   const { t } = useLingui();
-  const openNote = useOpenNote(lecture.id);
-  const { openThread } = useOpenThread();
+  const { openNote, isOpening: isOpeningNote } = useOpenNote(lecture.id);
+  const { openThread, isOpening: isOpeningThread } = useOpenThread();
   const askTeacher = course.hasAccess ? openThread : openRedeem;
   return (
     <ChipRow>
       <SpeedChip playback={playback} />
-      {lecture.hasNote && <Chip icon="document-text-outline" label={t`Note`} onPress={openNote} />}
+      {lecture.hasNote && (
+        <Chip
+          icon="document-text-outline"
+          label={t`Note`}
+          isLoading={isOpeningNote}
+          onPress={openNote}
+        />
+      )}
       {course.access !== 'owner' && (
         <Chip
           icon="chatbubble-outline"
           label={t`Ask the teacher`}
+          isLoading={isOpeningThread}
           onPress={() => askTeacher({ courseId: course.id })}
         />
       )}

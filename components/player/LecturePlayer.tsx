@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { LockedState } from '@/components/courses/LockedState';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { QueryView } from '@/components/ui/QueryView';
+import { getBlockingError, QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -34,6 +34,7 @@ export function LecturePlayer({ lectureId }: { lectureId: string }): ReactNode {
   const { t, i18n } = useLingui();
   const playback = useLecturePlayback(lectureId);
   const refusal = useStore(playback.store, ({ error }) => (isRefusal(error) ? error : null));
+  const hasFailed = useStore(playback.store, ({ phase }) => phase === 'failed');
   const courseQuery = useLectureCourse(lectureId);
   const course = courseQuery.data;
 
@@ -44,6 +45,7 @@ export function LecturePlayer({ lectureId }: { lectureId: string }): ReactNode {
   const nextLecture = lectures.find((other) => other.position === position + 1);
   const playNext = course && nextLecture && (() => switchLecture(course, nextLecture));
 
+  const offlineMessage = t`Lectures need a connection to play.`;
   const header = (
     <ScreenHeader
       title={lecture?.title}
@@ -68,8 +70,23 @@ export function LecturePlayer({ lectureId }: { lectureId: string }): ReactNode {
     );
   }
 
+  // When neither the video nor the lecture list loaded, one message and one retry serve both.
+  const courseError = course ? null : getBlockingError(courseQuery);
+  if (hasFailed && courseError) {
+    const reloadLecture = (): void => {
+      playback.retry();
+      void courseQuery.refetch();
+    };
+    return (
+      <Screen header={header} offlineMessage={offlineMessage}>
+        <ErrorState error={courseError} onRetry={reloadLecture} />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
+      offlineMessage={offlineMessage}
       header={
         <>
           <VideoPane playback={playback} onPlayNext={playNext} />

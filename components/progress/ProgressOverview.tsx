@@ -16,7 +16,6 @@ import { ProgressSkeleton } from './ProgressSkeleton';
 
 /** The body of My Progress for a signed-in student. */
 export function ProgressOverview(): ReactNode {
-  const { t } = useLingui();
   const progressQuery = useProgress();
   const historyQuery = useAttemptHistory({});
   const { unsentAttempts } = useStoredAttempts({});

@@ -45,6 +45,7 @@ export function QuestionNavigation({ controls }: { controls: AttemptControls }):
           label={t`Previous`}
           isDisabled={questionIndex === 0}
           onPress={() => showQuestion(questionIndex - 1)}
+          className="shrink"
         />
         <Pressable
           role="button"
@@ -55,12 +56,12 @@ export function QuestionNavigation({ controls }: { controls: AttemptControls }):
           <Icon name="grid-outline" color="accent" />
         </Pressable>
         {isLastQuestion ? (
-          <SubmitButton controls={controls} className="flex-1" />
+          <SubmitButton controls={controls} className="shrink grow" />
         ) : (
           <Button
             label={t`Next`}
             onPress={() => showQuestion(questionIndex + 1)}
-            className="flex-1"
+            className="shrink grow"
           />
         )}
       </View>

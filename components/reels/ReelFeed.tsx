@@ -33,11 +33,13 @@ export function ReelFeed({ teacherId, emptyState }: ReelFeedProps): ReactNode {
   const query = useReelFeed(teacherId);
   const reels = query.data?.pages.flatMap((page) => page.items) ?? [];
   const isTab = teacherId === undefined;
+  const offlineMessage = t`Reels need a connection to play.`;
 
   if (reels.length === 0 || getBlockingError(query)) {
     return (
       <Screen
         isTab={isTab}
+        offlineMessage={offlineMessage}
         header={<ScreenHeader title={t`Reels`} navigation={isTab ? 'none' : 'back'} />}
       >
         <QueryView
@@ -89,11 +91,7 @@ export function ReelFeed({ teacherId, emptyState }: ReelFeedProps): ReactNode {
         </View>
         {!isOnline && (
           <View className="rounded-xl bg-surfaceRaised">
-            <Notice
-              tone="warning"
-              icon="cloud-offline-outline"
-              message={t`Reels need a connection to play.`}
-            />
+            <Notice tone="warning" icon="cloud-offline-outline" message={offlineMessage} />
           </View>
         )}
       </View>

@@ -46,12 +46,8 @@ test('reel states', async ({ backend, openApp }) => {
   const page = await openApp('/reels', STATE_VARIANT);
   await page.getByRole('button', { name: translateMessage(STATE_VARIANT, 'Pause') }).click();
   await captureScreen(page, 'reels-paused', STATE_VARIANT);
-  await page.context().setOffline(true);
-  await captureScreen(page, 'reels-offline', STATE_VARIANT);
-
-  await page.context().setOffline(false);
   await page.route('**/*.m3u8', (route) => route.abort());
   await page.reload();
   await page.getByRole('button', { name: translateMessage(STATE_VARIANT, 'Try again') }).waitFor();
-  await captureScreen(page, 'reels-error', STATE_VARIANT);
+  await captureScreen(page, 'reels-playback-error', STATE_VARIANT);
 });

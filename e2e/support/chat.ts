@@ -16,6 +16,13 @@ export function sendMessage(backend, user, thread, text, imageKey?) {
   return emitAsUser(backend, user, 'message:send', payload);
 }
 
+/** Sends `text` as the teacher in the student's thread for `course`, and returns that thread. */
+export async function sendReply(backend, { teacher, course, student }, text) {
+  const thread = await student.api.post('/threads', { courseId: course.id });
+  await sendMessage(backend, teacher, thread, text);
+  return thread;
+}
+
 /** A PNG of two capacitors in parallel. */
 export async function drawCircuit(browser) {
   const page = await browser.newPage({ viewport: { width: 750, height: 330 } });

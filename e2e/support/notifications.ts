@@ -1,11 +1,3 @@
-import { sendMessage } from './chat';
-
-/** Sends `text` as the teacher, in the student's thread for `course`. */
-export async function sendReply(backend, { teacher, course, student }, text) {
-  const thread = await student.api.post('/threads', { courseId: course.id });
-  await sendMessage(backend, teacher, thread, text);
-}
-
 /** Adds a lecture without video files, and the student's notification of it, `age` ago. */
 export async function insertLectureNotification(
   backend,

@@ -1,6 +1,8 @@
+import { sendReply } from '../support/chat';
 import { createClass, createLecture, signInDevice } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import { insertLectureNotification, sendReply } from '../support/notifications';
+import { insertLectureNotification } from '../support/notifications';
+import { waitForVideoTime } from '../support/player';
 
 function getBell(page, unreadCount) {
   const name = unreadCount > 0 ? `Notifications, ${unreadCount}` : 'Notifications';
@@ -18,9 +20,7 @@ test('a lecture turns ready, the bell counts up without a reload, and the tap pl
   await createLecture(teacher, course, { title: 'Stored energy' });
   await getBell(page, 1).click();
   await page.getByRole('button', { name: /New lecture.*Unread.*Stored energy/ }).click();
-  await expect
-    .poll(() => page.locator('video').evaluate((video) => video.currentTime))
-    .toBeGreaterThan(0);
+  await waitForVideoTime(page, 0);
 
   await page.goBack();
   await page.getByRole('button', { name: 'Back' }).click();

@@ -1,3 +1,4 @@
+import { answerQuestions } from '../support/controls';
 import { createClass, createQuiz } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 
@@ -13,10 +14,7 @@ function pressButton(page, name) {
 /** Starts the quiz from its start screen and chooses an option for each question in turn. */
 async function answerQuiz(page, optionIndexes) {
   await pressButton(page, 'Start the quiz');
-  for (const [index, optionIndex] of optionIndexes.entries()) {
-    if (index > 0) await pressButton(page, 'Next');
-    await page.getByRole('radio').nth(optionIndex).click();
-  }
+  await answerQuestions(page, { locale: 'en' }, optionIndexes);
 }
 
 async function readSecondsLeft(page) {

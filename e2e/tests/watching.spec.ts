@@ -7,14 +7,7 @@ import {
   signInDevice,
 } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-
-function getVideoTime(page) {
-  return page.locator('video').evaluate((video) => video.currentTime);
-}
-
-function waitForVideoTime(page, timeSec) {
-  return expect.poll(() => getVideoTime(page)).toBeGreaterThan(timeSec);
-}
+import { getVideoTime, waitForVideoTime } from '../support/player';
 
 async function pressControl(page, name) {
   const showButton = page.getByRole('button', { name: 'Show controls' });

@@ -3,8 +3,8 @@ import { openURL } from 'expo-linking';
 import { useErrorToast } from '@/hooks/app/useErrorToast';
 import { api, resolveApiUrl } from '@/lib/api/client';
 
-/** Returns the function that opens the lecture's PDF note in the system's viewer. */
-export function useOpenNote(lectureId: string): () => void {
+/** Opens the lecture's PDF note in the system's viewer. */
+export function useOpenNote(lectureId: string): { openNote(): void; isOpening: boolean } {
   const mutation = useMutation({
     mutationFn: async () => {
       const note = await api.get('/lectures/{id}/note', { path: { id: lectureId } });
@@ -12,7 +12,5 @@ export function useOpenNote(lectureId: string): () => void {
     },
     onError: useErrorToast(),
   });
-  return () => {
-    if (!mutation.isPending) mutation.mutate();
-  };
+  return { openNote: mutation.mutate, isOpening: mutation.isPending };
 }

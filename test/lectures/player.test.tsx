@@ -142,6 +142,19 @@ describe('recovery', () => {
     expect(getPlayer()).toMatchObject({ currentTime: 30, playing: true });
   });
 
+  test('when nothing loaded, one retry brings back the video and the lecture list', async () => {
+    const serverError = createErrorReply(500, 'internal_error');
+    mockRoute(STREAM_ROUTE, serverError);
+    mockRoute('GET /lectures/lecture-1/course', serverError);
+    await renderApp('/lectures/lecture-1');
+    await screen.findByText("We couldn't load this");
+    await waitFor(() => expect(screen.UNSAFE_queryByType(VideoView)).toBeNull());
+    mockLecture('lecture-1');
+    await pressButton('Try again');
+    await finishLoading();
+    expect(await screen.findByText('Now playing')).toBeOnTheScreen();
+  });
+
   test('a paused lecture stays paused', async () => {
     await openLecture();
     await pressButton('Pause');

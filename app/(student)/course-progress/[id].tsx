@@ -31,7 +31,7 @@ export default function CourseProgressScreen(): ReactNode {
   const course = progressQuery.data?.items.find(({ id }) => id === courseId);
 
   const openCourse = (): void => router.navigate(`/courses/${courseId}`);
-  const emptyState = <NoResultsState courseId={courseId} />;
+  const emptyState = <NoResultsState courseId={course?.id} />;
 
   return (
     <Screen header={<ScreenHeader title={t`Course progress`} />}>
