@@ -1,5 +1,7 @@
 -- Timestamps are timestamptz(3) throughout, so an ISO 8601 string in a cursor is exact.
 
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
 -- Folds case, diacritics, tatweel, direction marks, Arabic digits and the alef, ta marbuta and
 -- ya variants. Applied to both the stored text and the search term.
 CREATE FUNCTION normalize_search_text(input text) RETURNS text

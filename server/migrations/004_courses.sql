@@ -13,8 +13,10 @@ CREATE TABLE courses (
 );
 CREATE INDEX ON courses (teacher_id);
 CREATE INDEX ON courses (created_at, id) WHERE published;
--- Lets catalogue search match teachers' names without reading the students.
-CREATE INDEX ON users (id) INCLUDE (search_text) WHERE role = 'teacher';
+-- Catalogue search. These rows are rarely written, so a pending list would only slow reads.
+CREATE INDEX ON courses USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX ON users USING gin (search_text gin_trgm_ops) WITH (fastupdate = off)
+  WHERE role = 'teacher';
 
 CREATE TABLE lectures (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

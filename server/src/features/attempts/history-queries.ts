@@ -113,7 +113,9 @@ export function selectCourseProgress(
  */
 const WITH_INCORRECT_ANSWERS_SQL = `
   WITH latest AS MATERIALIZED (
-    SELECT attempt.*, quiz.course_id, quiz.title AS quiz_title, quiz.revision_id AS current_revision_id
+    SELECT attempt.*, quiz.course_id, quiz.title AS quiz_title, quiz.revision_id AS current_revision_id,
+      attempt.attempt_number = max(attempt.attempt_number) OVER (PARTITION BY attempt.quiz_id)
+        AS is_last_of_quiz
     FROM (
       SELECT DISTINCT ON (revision_id) revision_id, quiz_id, attempt_number, submitted_at, answers
       FROM attempts WHERE user_id = $1 AND submitted_at IS NOT NULL
@@ -131,10 +133,10 @@ const WITH_INCORRECT_ANSWERS_SQL = `
       AND (latest.revision_id = latest.current_revision_id OR (seen.options, seen.correct_index) = (
         SELECT options, correct_index FROM questions
         WHERE id = seen.id AND revision_id = latest.current_revision_id))
-      AND NOT EXISTS (
+      AND (latest.is_last_of_quiz OR NOT EXISTS (
         SELECT FROM latest later
         WHERE later.quiz_id = latest.quiz_id AND later.attempt_number > latest.attempt_number
-          AND EXISTS (SELECT FROM questions WHERE id = seen.id AND revision_id = later.revision_id OFFSET 0))
+          AND EXISTS (SELECT FROM questions WHERE id = seen.id AND revision_id = later.revision_id OFFSET 0)))
   )`;
 
 export function selectIncorrectAnswers(

@@ -21,28 +21,35 @@ function splitSearchWords(search = ''): string[] {
   return (search.match(/\S+/g) ?? []).map((word) => word.replace(DEFINITE_ARTICLE, ''));
 }
 
-const SEARCH_PATTERNS_SQL = 'ARRAY(SELECT build_search_pattern(word) FROM unnest($4::text[]) word)';
+const AFTER_CURSOR_SQL = 'course.published AND (course.created_at, course.id) < ($1, $2)';
+
+// A trigram index takes one pattern, so only the first of the words in $4 selects the candidates.
+const FIRST_PATTERN_SQL = '(SELECT build_search_pattern(($4::text[])[1]))';
+const MATCHES_FIRST_WORD_SQL = `course.search_text LIKE ${FIRST_PATTERN_SQL}
+  OR course.teacher_id = ANY (ARRAY(
+    SELECT id FROM users WHERE role = 'teacher' AND search_text LIKE ${FIRST_PATTERN_SQL}))`;
 
 export async function listCourses(
   database: Database,
   { search, subject, cursor, limit }: CatalogueQuery,
 ): Promise<Page<CourseSummary>> {
+  // The longest word is likely to have the fewest matches.
+  const words = splitSearchWords(search).sort((first, second) => second.length - first.length);
+  const candidateSql = words.length > 0 ? MATCHES_FIRST_WORD_SQL : AFTER_CURSOR_SQL;
   const courses = await queryRows<CourseSummary>(
     database,
-    // OFFSET 0 orders the courses before the join, so the scan stops at the end of the page. The
-    // first search condition rules most courses out without a lookup of their teacher.
+    // OFFSET 0 orders the candidates before the join, which then stops at the end of the page.
     `SELECT ${COURSE_SUMMARY_COLUMNS_SQL}
      FROM (
-       SELECT * FROM courses WHERE published AND (created_at, id) < ($1, $2)
+       SELECT * FROM courses course WHERE ${candidateSql}
        ORDER BY created_at DESC, id DESC OFFSET 0
      ) course ${TEACHER_JOIN_SQL}
-     WHERE ($3 = '' OR course.normalized_subject = (SELECT normalize_search_text($3)))
-       AND (course.search_text LIKE ALL (${SEARCH_PATTERNS_SQL}) OR course.teacher_id IN (
-         SELECT id FROM users
-         WHERE role = 'teacher' AND search_text LIKE ANY (${SEARCH_PATTERNS_SQL})))
-       AND concat_ws(' ', course.search_text, teacher.search_text) LIKE ALL (${SEARCH_PATTERNS_SQL})
+     WHERE ${AFTER_CURSOR_SQL}
+       AND ($3 = '' OR course.normalized_subject = (SELECT normalize_search_text($3)))
+       AND concat_ws(' ', course.search_text, teacher.search_text)
+         LIKE ALL (ARRAY(SELECT build_search_pattern(word) FROM unnest($4::text[]) word))
      ORDER BY course.created_at DESC, course.id DESC LIMIT $5`,
-    [...decodeTimeCursor(cursor), subject ?? '', splitSearchWords(search), limit + 1],
+    [...decodeTimeCursor(cursor), subject ?? '', words, limit + 1],
   );
   return createPage(courses, limit, (course) => [course.createdAt, course.id]);
 }
