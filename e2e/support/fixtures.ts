@@ -3,6 +3,9 @@ import { startBackend } from './backend';
 
 export { expect } from '@playwright/test';
 
+// expo-video's web player leaves the promise of video.play() unhandled. A phone has no such promise.
+const PLAY_REJECTION = /play\(\) request was interrupted|no supported source/;
+
 async function createStorageState(backend, origin, { user, locale, theme }) {
   const values = { apiBaseUrl: backend.url };
   if (locale) values.settings = JSON.stringify({ state: { locale, theme }, version: 1 });
@@ -42,7 +45,9 @@ export const test = baseTest.extend({
         // Against a running preview, Metro would reload the page whenever a file is saved.
         await context.routeWebSocket(/\/(hot|message)$/, () => {});
         const page = await context.newPage();
-        page.on('pageerror', (error) => pageErrors.push(error));
+        page.on('pageerror', (error) => {
+          if (!PLAY_REJECTION.test(error.message)) pageErrors.push(error);
+        });
         await page.goto(path);
         return page;
       },
