@@ -1,5 +1,6 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useActionAfterClose } from '@/hooks/app/useActionAfterClose';
 import { BottomSheet } from './BottomSheet';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -22,15 +23,9 @@ interface ActionSheetProps {
 
 /** A menu or a single choice. The action runs after the sheet has closed, so it can open another. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
-  const chosenAction = useRef<SheetAction | null>(null);
-
-  function runChosenAction(): void {
-    chosenAction.current?.onPress();
-    chosenAction.current = null;
-  }
-
+  const { closeAndRun, handleClosed } = useActionAfterClose(sheetProps.onClose);
   return (
-    <BottomSheet {...sheetProps} onClosed={runChosenAction}>
+    <BottomSheet {...sheetProps} onClosed={handleClosed}>
       <View>
         {actions.map((action) => (
           <ListRow
@@ -47,10 +42,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
               )
             }
             trailing={action.isSelected && <Icon name="checkmark-circle" color="accent" />}
-            onPress={() => {
-              chosenAction.current = action;
-              sheetProps.onClose();
-            }}
+            onPress={() => closeAndRun(action.onPress)}
           />
         ))}
       </View>

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { describeError } from '@/lib/api/error-messages';
 import { getErrorCode } from '@/lib/api/errors';
+import { refetchFailedQueries } from '@/lib/api/query-client';
 import { goBack, openSignIn } from '@/lib/navigation';
 import { EmptyState } from './EmptyState';
 
@@ -9,8 +10,13 @@ import { EmptyState } from './EmptyState';
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   const { t, i18n } = useLingui();
   const message = describeError(i18n, error);
-  const retryAction = { label: t`Try again`, onPress: onRetry };
+  const retryAction = { label: t`Try again`, onPress: retryLoading };
   const backAction = { label: t`Go back`, onPress: goBack };
+
+  function retryLoading(): void {
+    onRetry();
+    void refetchFailedQueries();
+  }
 
   switch (getErrorCode(error)) {
     case 'network_error':

@@ -65,6 +65,14 @@ export async function invalidateQueryGroups(...groups: QueryGroup[]): Promise<vo
   await Promise.all(groups.map((group) => queryClient.invalidateQueries({ queryKey: [group] })));
 }
 
+/** Refetches the mounted queries that have failed, since one outage fails several at once. */
+export function refetchFailedQueries(): Promise<void> {
+  return queryClient.refetchQueries(
+    { type: 'active', predicate: (query) => query.state.status === 'error' },
+    { cancelRefetch: false },
+  );
+}
+
 export function trimQueryCache(): Promise<void> {
   return cachedQueries.trim(getStorageUserId(), MAX_CACHED_QUERY_COUNT);
 }

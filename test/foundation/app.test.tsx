@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@/lib/api/query-client';
+import { mockRoute } from '../support/mock-api';
 import { renderApp } from '../support/render-app';
 import { signIn, signInTeacher } from '../support/users';
 
@@ -29,4 +31,14 @@ test("a student who follows a link to a teacher's screen is told that it is for 
   await signIn();
   await renderApp('/teacher/reels');
   expect(await screen.findByText('Only approved teachers can do this.')).toBeOnTheScreen();
+});
+
+test("trying again after an outage reloads the screen's other failed queries too", async () => {
+  await renderApp();
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  mockRoute('GET /courses', { items: [], nextCursor: null });
+  mockRoute('GET /subjects', { subjects: ['Physics', 'Biology'] });
+  fireEvent.press(retryButton);
+  expect(await screen.findByRole('button', { name: 'Biology' })).toBeOnTheScreen();
 });
