@@ -1,4 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useErrorToast } from '@/hooks/app/useErrorToast';
 import { api } from '@/lib/api/client';
 import { invalidateQueryGroups } from '@/lib/api/query-client';
@@ -27,13 +29,15 @@ async function saveCover({
 export function useSaveCourse(
   courseId: string | undefined,
 ): UseMutationResult<Course, Error, CourseFormValues> {
+  // One id for the form, so saving again after a lost reply makes no second course.
+  const [newCourseId] = useState(() => randomUUID());
   return useMutation({
     mutationFn: async (values: CourseFormValues) => {
       const { title, subject, description } = values;
       const body = { title, subject, description, coverKey: await saveCover(values) };
       return courseId
         ? api.patch('/courses/{id}', { path: { id: courseId }, body })
-        : api.post('/courses', { body });
+        : api.post('/courses', { body: { ...body, id: newCourseId } });
     },
     onSuccess: cacheCourse,
   });

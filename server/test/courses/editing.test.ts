@@ -130,3 +130,22 @@ describe('cover', () => {
     await server.guest.get(course.coverUrl).expect(200);
   });
 });
+
+describe('a retried creation', () => {
+  test('updates the course that the first request created', async () => {
+    const teacher = await createTeacher(server);
+    const { id } = await postCourse(teacher);
+    await postCourse(teacher, { id, title: 'الكيمياء' });
+    const courses = await server.query('SELECT id, title FROM courses WHERE teacher_id = $1', [
+      teacher.id,
+    ]);
+    expect(courses).toEqual([{ id, title: 'الكيمياء' }]);
+  });
+
+  test("is refused for the id of another teacher's course", async () => {
+    const { id } = await createCourse(server, await createTeacher(server));
+    const otherTeacher = await createTeacher(server);
+    const response = await otherTeacher.api.post('/courses').send({ ...DETAILS, id });
+    expect(response.status).toBe(403);
+  });
+});

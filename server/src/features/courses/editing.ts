@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { Pool } from 'pg';
-import { queryRow } from '../../database/query.ts';
+import { queryOptionalRow, queryRow } from '../../database/query.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { requireCourseOwner } from '../access/course-access.ts';
 import { lockActiveUser } from '../accounts/queries.ts';
@@ -10,21 +11,25 @@ import { releaseLectures } from '../lectures/release.ts';
 import { COURSE_COLUMNS_SQL } from './columns.ts';
 import type { Course, CreateCourseBody, UpdateCourseBody } from './schemas.ts';
 
-export function createCourse(
+export async function createCourse(
   pool: Pool,
-  { userId }: Session,
-  { title, subject, description = '', coverKey, published = false }: CreateCourseBody,
+  session: Session,
+  { id = randomUUID(), ...details }: CreateCourseBody,
 ): Promise<Course> {
-  return runInTransaction(pool, async (client) => {
+  const { userId } = session;
+  const { title, subject, description = '', coverKey, published = false } = details;
+  const newCourse = await runInTransaction(pool, async (client) => {
     await lockActiveUser(client, userId);
     if (coverKey) await requireOwnImages(client, userId, 'cover', [coverKey]);
-    return queryRow<Course>(
+    return queryOptionalRow<Course>(
       client,
-      `INSERT INTO courses AS course (teacher_id, title, subject, description, cover_key, published)
-       VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${COURSE_COLUMNS_SQL}`,
-      [userId, title, subject, description, coverKey, published],
+      `INSERT INTO courses AS course (id, teacher_id, title, subject, description, cover_key, published)
+       VALUES ($1, $2, $3, $4, $5, $6, $7)
+       ON CONFLICT (id) DO NOTHING RETURNING ${COURSE_COLUMNS_SQL}`,
+      [id, userId, title, subject, description, coverKey, published],
     );
   });
+  return newCourse ?? updateCourse(pool, session, id, details);
 }
 
 export function updateCourse(

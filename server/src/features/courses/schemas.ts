@@ -12,6 +12,8 @@ import { courseAccessSchema } from '../access/course-access.ts';
 import { failureReasonSchema, uploadStatusSchema } from '../media/schemas.ts';
 
 export const createCourseBodySchema = z.object({
+  /** Chosen by the client, so that a retry after a lost reply updates the same course. */
+  id: idSchema.optional(),
   title: titleSchema,
   subject: titleSchema,
   description: createTextSchema(0, 5000).optional(),
@@ -20,7 +22,7 @@ export const createCourseBodySchema = z.object({
 });
 export type CreateCourseBody = z.output<typeof createCourseBodySchema>;
 
-export const updateCourseBodySchema = createCourseBodySchema.partial();
+export const updateCourseBodySchema = createCourseBodySchema.omit({ id: true }).partial();
 export type UpdateCourseBody = z.output<typeof updateCourseBodySchema>;
 
 export const catalogueQuerySchema = pageQuerySchema.extend({
