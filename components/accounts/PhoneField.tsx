@@ -7,6 +7,7 @@ import { DirectionView } from '@/components/ui/DirectionView';
 import { Icon } from '@/components/ui/Icon';
 import { Tag } from '@/components/ui/Tag';
 import { TextField } from '@/components/ui/TextField';
+import { useIsNarrow } from '@/hooks/app/useIsNarrow';
 import { getCountry } from '@/lib/accounts/countries';
 import { getExamplePhone, type PhoneInput, updatePhoneInput } from '@/lib/accounts/phone';
 import { settingsStore } from '@/lib/settings';
@@ -24,6 +25,7 @@ interface PhoneFieldProps {
 export function PhoneField({ value, onChange, onSubmit, error }: PhoneFieldProps): ReactNode {
   const { t } = useLingui();
   const locale = useStore(settingsStore, (settings) => settings.locale);
+  const isNarrow = useIsNarrow();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { callingCode, names } = getCountry(value.countryCode);
   const countryName = names[locale];
@@ -35,7 +37,7 @@ export function PhoneField({ value, onChange, onSubmit, error }: PhoneFieldProps
       onPress={() => setIsPickerVisible(true)}
       className="min-h-11 flex-row items-center gap-1.5 active:opacity-60"
     >
-      <Tag label={value.countryCode} />
+      {!isNarrow && <Tag label={value.countryCode} />}
       <AppText variant="label">{callingCode}</AppText>
       <Icon name="chevron-down" size={16} color="textMuted" />
       <View className="mx-1 h-6 w-px bg-border" />

@@ -1,13 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useIsNarrow } from '@/hooks/app/useIsNarrow';
 import type { NotificationFilter } from '@/lib/notifications/cache';
-
-/** Below this width, in points at 100 % font size, the labels need the whole row. */
-const MIN_WIDTH_FOR_SHORTCUT = 300;
 
 interface NotificationFilterBarProps {
   filter: NotificationFilter;
@@ -17,7 +15,7 @@ interface NotificationFilterBarProps {
 /** The type filter, and a shortcut to the notification settings. */
 export function NotificationFilterBar({ filter, onChange }: NotificationFilterBarProps): ReactNode {
   const { t } = useLingui();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-row items-center gap-2 px-4 pb-3">
       <View className="flex-1">
@@ -31,7 +29,7 @@ export function NotificationFilterBar({ filter, onChange }: NotificationFilterBa
           ]}
         />
       </View>
-      {width / fontScale >= MIN_WIDTH_FOR_SHORTCUT && (
+      {!isNarrow && (
         <IconButton
           icon="options-outline"
           label={t`Notification settings`}

@@ -1,18 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScoreTag } from '@/components/ui/ScoreTag';
+import { useIsNarrow } from '@/hooks/app/useIsNarrow';
 import { useUser } from '@/hooks/app/useUser';
 import type { Schemas } from '@/lib/api/types';
 import { joinDetails } from '@/lib/format/bidi';
 import { formatDay } from '@/lib/format/dates';
 import { formatFraction } from '@/lib/format/numbers';
-
-/** Below this width, in points at the default font size, the score goes under the percentage. */
-const MIN_INLINE_SCORE_WIDTH = 360;
 
 interface AttemptRowProps {
   attempt: Schemas['AttemptSummary'] | Schemas['ScorePoint'];
@@ -23,11 +21,10 @@ interface AttemptRowProps {
 /** A submitted attempt, which opens its result. */
 export function AttemptRow({ attempt, hasQuizTitle = true }: AttemptRowProps): ReactNode {
   const { t, i18n } = useLingui();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isTeacher = useUser()?.role === 'teacher';
   const { attemptNumber } = attempt;
   const numberText = t`Attempt ${attemptNumber}`;
-  const isScoreInline = width / fontScale >= MIN_INLINE_SCORE_WIDTH;
 
   return (
     <ListRow
@@ -38,7 +35,7 @@ export function AttemptRow({ attempt, hasQuizTitle = true }: AttemptRowProps): R
         isTeacher && 'isLate' in attempt && attempt.isLate && t`Arrived late`,
       ])}
       trailing={
-        <View className={`items-center ${isScoreInline ? 'flex-row gap-3' : 'flex-col-reverse'}`}>
+        <View className={`items-center ${isNarrow ? 'flex-col-reverse' : 'flex-row gap-3'}`}>
           {'score' in attempt && (
             <AppText variant="caption" color="textMuted">
               {formatFraction(attempt.score, attempt.maxScore)}

@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { useUser } from '@/hooks/app/useUser';
 import { useAttemptResult } from '@/hooks/quiz/useQuizQueries';
 import { ResultList } from './ResultList';
+import { ResultSkeleton } from './ResultSkeleton';
 
 /** Quiz Result, for the student who submitted the attempt and for their teacher. */
 export function AttemptResult({ attemptId }: { attemptId: string }): ReactNode {
@@ -48,17 +48,7 @@ export function AttemptResult({ attemptId }: { attemptId: string }): ReactNode {
         )
       }
     >
-      <QueryView
-        query={query}
-        skeleton={
-          <>
-            <SkeletonBlock className="h-48 rounded-card" />
-            <SkeletonBlock className="h-11 rounded-control" />
-            <SkeletonBlock className="h-48 rounded-card" />
-            <SkeletonBlock className="h-48 rounded-card" />
-          </>
-        }
-      >
+      <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(result) => <ResultList result={result} isOwn={isOwn} onRefresh={query.refetch} />}
       </QueryView>
     </Screen>

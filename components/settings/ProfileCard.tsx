@@ -24,7 +24,7 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
         <Avatar name={user.displayName} size={56} />
         <View className="flex-1">
           <AppText variant="heading">{user.displayName}</AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
             {formatPhone(user.phone)}
           </AppText>
         </View>
