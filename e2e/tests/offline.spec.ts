@@ -1,6 +1,6 @@
+import { sendReply } from '../support/chat';
 import { createClass, createLecture, createQuiz } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import { sendReply } from '../support/notifications';
 
 const COURSE_TITLE = 'Offline Physics';
 
