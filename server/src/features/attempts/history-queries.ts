@@ -1,4 +1,4 @@
-import { type Database, queryOptionalRow, queryRow, queryRows } from '../../database/query.ts';
+import { type Database, queryOptionalRow, queryRows } from '../../database/query.ts';
 import { AVERAGE_PERCENTAGE_SQL } from '../../lib/percentage.ts';
 import { buildHasRedeemedSql } from '../access/course-access.ts';
 import { TEACHER_JOIN_SQL } from '../courses/columns.ts';
@@ -37,35 +37,35 @@ export function selectAttempts(
   );
 }
 
-/** The last `limit` submitted attempts in each course, oldest first. */
+interface RecentAttemptRow extends AttemptSummaryRow {
+  totalCount: number;
+  totalAveragePercentage: number;
+}
+
+/**
+ * The last `limit` submitted attempts in each course, oldest first. Each row repeats the totals of
+ * all the user's attempts.
+ */
 export function selectRecentAttempts(
   database: Database,
   userId: string,
   limit: number,
-): Promise<AttemptSummaryRow[]> {
+): Promise<RecentAttemptRow[]> {
   return queryRows(
     database,
-    `SELECT ${ATTEMPT_SUMMARY_COLUMNS_SQL}
+    `SELECT ${ATTEMPT_SUMMARY_COLUMNS_SQL}, totals.*
      FROM (
        SELECT *, row_number() OVER (PARTITION BY course_id ORDER BY submitted_at DESC, id DESC)
        FROM attempts WHERE user_id = $1 AND submitted_at IS NOT NULL
      ) attempt
      JOIN quizzes quiz ON quiz.id = attempt.quiz_id
+     CROSS JOIN (
+       SELECT count(*) AS "totalCount", ${AVERAGE_PERCENTAGE_SQL} AS "totalAveragePercentage"
+       FROM attempts attempt WHERE user_id = $1 AND submitted_at IS NOT NULL
+     ) totals
      WHERE attempt.row_number <= $2
      ORDER BY attempt.submitted_at, attempt.id`,
     [userId, limit],
-  );
-}
-
-export function selectAttemptTotals(
-  database: Database,
-  userId: string,
-): Promise<{ attemptCount: number; averagePercentage: number | null }> {
-  return queryRow(
-    database,
-    `SELECT count(*) AS "attemptCount", ${AVERAGE_PERCENTAGE_SQL} AS "averagePercentage"
-     FROM attempts attempt WHERE user_id = $1 AND submitted_at IS NOT NULL`,
-    [userId],
   );
 }
 

@@ -10,7 +10,6 @@ import {
   countIncorrectAnswers,
   isCourseStudent,
   selectAttempts,
-  selectAttemptTotals,
   selectCourseProgress,
   selectIncorrectAnswers,
   selectRecentAttempts,
@@ -59,7 +58,8 @@ export async function getProgress(pool: Pool, userId: string): Promise<Progress>
     })),
     nextCursor: null,
     totals: {
-      ...(await selectAttemptTotals(pool, userId)),
+      attemptCount: recentAttempts[0]?.totalCount ?? 0,
+      averagePercentage: recentAttempts[0]?.totalAveragePercentage ?? null,
       completedLectureCount: sumNumbers(courses.map((course) => course.completedLectureCount)),
       incorrectAnswerCount: sumNumbers([...incorrectCounts.values()]),
     },

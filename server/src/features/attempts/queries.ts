@@ -154,7 +154,8 @@ const SAME_STUDENT_AND_QUIZ_SQL =
 
 /** Selects an AttemptRow for each row of `tableName`, which has the columns of `attempts`. */
 function buildAttemptSql(tableName: string): string {
-  return `SELECT ${ATTEMPT_SUMMARY_COLUMNS_SQL}, attempt.revision_id AS "revisionId", attempt.answers,
+  return `SELECT ${ATTEMPT_SUMMARY_COLUMNS_SQL}, attempt.revision_id AS "revisionId",
+       to_json(attempt.answers) AS answers,
        student.id AS "studentId", student.display_name AS "studentName",
        attempt.elapsed_sec AS "elapsedSec", attempt.original_score AS "originalScore",
        quiz.published AND quiz.deleted_at IS NULL AND teacher.deleted_at IS NULL
