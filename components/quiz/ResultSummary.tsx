@@ -87,6 +87,7 @@ function ChangeTag({ change }: { change: number }): ReactNode {
       tone={isGain ? 'success' : 'danger'}
       icon={isGain ? 'trending-up' : 'trending-down'}
       label={t`${signedChange} from last time`}
+      numberOfLines={2}
     />
   );
 }

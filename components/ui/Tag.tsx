@@ -9,14 +9,15 @@ interface TagProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  numberOfLines?: number;
 }
 
-export function Tag({ label, tone = 'accent', icon }: TagProps): ReactNode {
+export function Tag({ label, tone = 'accent', icon, numberOfLines = 1 }: TagProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = toneColors[tone];
   return (
     <View
-      className="shrink flex-row items-center gap-1 rounded-full px-2.5 py-0.5"
+      className="shrink flex-row items-center gap-1 rounded-2xl px-2.5 py-0.5"
       style={{ backgroundColor: colors[background] }}
     >
       {icon && <Icon name={icon} size={14} color={foreground} />}
@@ -24,7 +25,7 @@ export function Tag({ label, tone = 'accent', icon }: TagProps): ReactNode {
         variant="small"
         weight="semibold"
         color={foreground}
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         className="shrink"
       >
         {label}
