@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { App } from '@/App';
 import { useDirection } from '@/hooks/app/useDirection';
 import { previewServices } from './preview-services';
@@ -12,6 +12,9 @@ for (const eventName of ['online', 'offline']) {
     (navigator as { connection?: EventTarget }).connection?.dispatchEvent(new Event('change'));
   });
 }
+
+// react-native-web always reports a screen reader, which would keep the player's controls shown.
+AccessibilityInfo.isScreenReaderEnabled = async () => false;
 
 /** react-native-web resolves start and end from `dir`, not from the `direction` style. */
 function DirectionRoot({ children }: { children: ReactNode }): ReactNode {

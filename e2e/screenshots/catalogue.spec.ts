@@ -18,6 +18,7 @@ import {
   uploadFile,
 } from '../support/factories';
 import { expect, test } from '../support/fixtures';
+import { pressControl } from '../support/player';
 
 const OTHER_COURSES = [
   { teacherName: 'أ. سارة مهدي', title: 'قواعد الإنكليزية', subject: 'إنكليزي' },
@@ -62,7 +63,7 @@ async function captureScreens(openApp, variant, { teacher, student, course, lect
 
   await page.getByRole('button', { name: translateMessage(variant, 'Continue watching') }).click();
   await expect(page).toHaveURL(`/lectures/${lecture.id}`);
-  await getButton(page, variant, 'Pause').click();
+  await pressControl(page, 'Pause', variant);
   await captureScreen(page, 'player', variant);
   await page.getByRole('button', { name: '1×' }).click();
   await captureScreen(page, 'player-speed', variant);

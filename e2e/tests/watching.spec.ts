@@ -7,15 +7,7 @@ import {
   signInDevice,
 } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import { getVideoTime, waitForVideoTime } from '../support/player';
-
-async function pressControl(page, name) {
-  const showButton = page.getByRole('button', { name: 'Show controls' });
-  await expect(async () => {
-    if (await showButton.isVisible()) await showButton.click();
-    await page.getByRole('button', { name, exact: true }).click({ timeout: 2000 });
-  }).toPass();
-}
+import { getVideoTime, pressControl, waitForVideoTime } from '../support/player';
 
 async function seekToFraction(page, fraction) {
   const seekBar = page.getByRole('slider', { name: 'Playback position' });
