@@ -7,7 +7,10 @@ import { Icon, type IconName } from './Icon';
 
 const VARIANTS = {
   primary: { className: 'min-h-[52px] bg-primary px-4', color: 'onPrimary' },
-  secondary: { className: 'min-h-[52px] bg-accentSurface px-4', color: 'accent' },
+  secondary: {
+    className: 'min-h-[52px] border border-border bg-accentSurface px-4',
+    color: 'accent',
+  },
   danger: { className: 'min-h-[52px] bg-dangerFill px-4', color: 'onPrimary' },
   link: { className: 'min-h-11 min-w-11 px-1', color: 'accent' },
 } satisfies Record<string, { className: string; color: ColorToken }>;

@@ -12,7 +12,7 @@ export function OfflineBanner({ message }: { message?: string }): ReactNode {
       <Notice
         tone="warning"
         icon="cloud-offline-outline"
-        message={message ?? t`No connection. Showing the last saved copy, if there is one.`}
+        message={message ?? t`No connection. Showing the last saved copy.`}
       />
     </View>
   );

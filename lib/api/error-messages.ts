@@ -7,6 +7,7 @@ export type ErrorMessages = Partial<Record<ApiErrorCode, MessageDescriptor>>;
 const COMMON_MESSAGES: ErrorMessages = {
   network_error: msg`We couldn't connect. Check your internet and try again.`,
   service_unavailable: msg`Mirqat is busy right now. Try again in a moment.`,
+  internal_error: msg`Something failed on our side. Try again in a moment.`,
   invalid_input: msg`Some details aren't valid. Check them and try again.`,
   unauthenticated: msg`Sign in to continue.`,
   forbidden: msg`Your account can't do this.`,
