@@ -74,7 +74,7 @@ test('a failure to mark all read is shown, and the notifications stay unread', a
   mockRoute('POST /notifications/read', createErrorReply(500, 'internal_error'));
   await openList();
   fireEvent.press(await screen.findByRole('button', { name: 'Mark all read' }));
-  expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+  expect(await screen.findByText(/failed on our side/)).toBeOnTheScreen();
   expect(screen.getAllByLabelText('Unread')).toHaveLength(2);
 });
 

@@ -91,6 +91,6 @@ describe('a switch', () => {
 
     sendReply(createErrorReply(500, 'internal_error'));
     expect(await findSwitch('Physics', true)).toBeOnTheScreen();
-    expect(screen.getByText(/went wrong/)).toBeOnTheScreen();
+    expect(screen.getByText(/failed on our side/)).toBeOnTheScreen();
   });
 });
