@@ -1,13 +1,16 @@
 import { execFile } from 'node:child_process';
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
 
+// Sequential, because random numbers collide among hundreds of users.
+let nextSubscriberNumber = 5_000_000;
+
 export function generatePhone() {
-  return `+964770${randomInt(1_000_000, 10_000_000)}`;
+  return `+964770${nextSubscriberNumber++}`;
 }
 
 export async function getSignInCode(backend, phone) {

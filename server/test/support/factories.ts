@@ -1,9 +1,12 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { createSession } from '../../src/features/accounts/sessions.ts';
 
+// Sequential, because random numbers collide among hundreds of users.
+let nextSubscriberNumber = 5_000_000;
+
 export function generatePhone() {
-  return `+964770${randomInt(1_000_000, 10_000_000)}`;
+  return `+964770${nextSubscriberNumber++}`;
 }
 
 /** Signs `user` in on another device. `api` makes requests with that device's session. */
